@@ -1,0 +1,47 @@
+export { applyCommand } from './applyCommand';
+export { matchCommandSchema, type MatchCommand, type MatchCommandInput } from './commands';
+export { MatchRuleError, type MatchRuleCode } from './errors';
+export { createEmptyLineup, getSlotAtPosition, getStartingLineup, isLineupEmpty } from './lineups';
+export {
+  createMatchLog,
+  findDuplicateNumber,
+  lineupSchema,
+  matchFormatSchema,
+  matchSetupSchema,
+  playerNumberSchema,
+  swapLogTeams,
+  type Lineup,
+  type MatchFormat,
+  type MatchLog,
+  type MatchSetup,
+} from './matchLog';
+export {
+  deriveMatchState,
+  getRemainingMs,
+  matchStatusSchema,
+  type MatchAction,
+  type MatchState,
+  type MatchStatus,
+  type MatchTimer,
+} from './matchState';
+export { computeRallyStats, deriveRallies, type Rally, type RallyStats } from './rallies';
+export {
+  BREAK_DURATION_MS,
+  MAX_RALLY_COUNT,
+  SIDE_CHANGE_POINTS,
+  SLOT_COUNT,
+  TIMEOUT_DURATION_MS,
+  TIMEOUTS_PER_SET,
+} from './rules';
+export { getFirstServer } from './serve';
+export {
+  getDecidingSetIndex,
+  getPoints,
+  getSetsToWin,
+  getSetTarget,
+  getSetWinner,
+  setScoreSchema,
+  type SetScore,
+} from './sets';
+export { getOpposingTeam, TEAMS, teamSchema, type Team } from './team';
+export { matchLogSchema } from './validation';
