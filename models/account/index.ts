@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './profile';
+export * from './signIn';
+export * from './username';

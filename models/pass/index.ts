@@ -1,0 +1,3 @@
+export * from './callables';
+export * from './entitlement';
+export * from './products';
