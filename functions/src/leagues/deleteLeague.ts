@@ -1,0 +1,14 @@
+import { deleteLeagueCallable } from '../../../models/leagues';
+import { createCallable } from '../callable';
+import { firestore } from '../firebase';
+import { eraseLeague } from './eraseLeague';
+import { requireOwnedLeague } from './guards';
+
+export const deleteLeague = createCallable(deleteLeagueCallable, async ({ leagueId }, userId) => {
+  await firestore.runTransaction(
+    (transaction) => requireOwnedLeague(transaction, leagueId, userId),
+    { readOnly: true },
+  );
+  await eraseLeague(leagueId);
+  return null;
+});
