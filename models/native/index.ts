@@ -1,0 +1,13 @@
+export { createDraftCommands } from './draftCommands';
+export { decideDraft, receiptSchema, type Receipt } from './merge';
+export {
+  parseWatchReport,
+  revisionSchema,
+  WATCH_PROTOCOL_VERSION,
+  type PhoneSnapshot,
+  type PhoneState,
+  type WatchDraft,
+  type WatchMatch,
+  type WatchReport,
+} from './protocol';
+export { toMatchLog, toWatchLog, type WatchLog } from './watchLog';
