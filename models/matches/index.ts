@@ -1,0 +1,5 @@
+export * from './details';
+export * from './document';
+export * from './rallies';
+export * from './score';
+export * from './view';
