@@ -13,7 +13,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
   return {
     ...createAccountFunctions(dependencies),
     ...createPassFunctions(dependencies),
-    ...createMatchesFunctions(dependencies),
+    ...createMatchesFunctions(),
     ...createSharingFunctions(dependencies),
     ...createCourtsFunctions(dependencies),
     ...createLogbookFunctions(dependencies),

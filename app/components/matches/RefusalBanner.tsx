@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import type { RefusalReason } from '../../../models/matches';
+import { useConfirm } from '../../hooks/common/useConfirm';
+import { useMatchActions } from '../../hooks/matches/useMatchActions';
+import { usePass } from '../../hooks/pass/usePass';
+import { usePassGate } from '../../hooks/pass/usePassGate';
+import { Banner } from '../common';
+
+interface RefusalBannerProps {
+  matchId: string;
+  reason: RefusalReason;
+}
+
+export function RefusalBanner({ matchId, reason }: RefusalBannerProps) {
+  const { t } = useTranslation(['matches', 'common']);
+  const { retryUpload, discardLocalScore } = useMatchActions();
+  const { isActive: hasPass } = usePass();
+  const { requirePass } = usePassGate();
+  const confirm = useConfirm();
+  const retry = () => retryUpload(matchId);
+  const needsPass = reason === 'free-limit' && !hasPass;
+  const hasLostAccess = reason === 'not-scorer' || reason === 'not-participant';
+
+  async function discardAfterConfirmation() {
+    const isConfirmed = await confirm({
+      title: t('refused.discardTitle'),
+      message: t('refused.discardMessage'),
+      confirmLabel: t('common:discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) discardLocalScore(matchId);
+  }
+
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      tone="accent"
+      title={t('refused.title')}
+      message={t(`refused.${reason}`)}
+      action={
+        needsPass
+          ? { label: t('refused.getPass'), onPress: () => requirePass(retry) }
+          : { label: t('common:retry'), onPress: retry }
+      }
+      onDismiss={hasLostAccess ? discardAfterConfirmation : undefined}
+    />
+  );
+}
