@@ -17,7 +17,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createSharingFunctions(dependencies),
     ...createCourtsFunctions(dependencies),
     ...createLogbookFunctions(dependencies),
-    ...createLeaguesFunctions(dependencies),
+    ...createLeaguesFunctions(),
     ...createCommunityFunctions(dependencies),
     ...createNotificationsFunctions(dependencies),
   };

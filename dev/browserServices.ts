@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import type { DevAppProps } from './DevApp';
+import { createEmulatorBackend, signInAsUser } from './emulatorBackend';
+import { createStandInServices } from './services';
+import { createCoreStandIns } from './services/core';
+
+export function createDevServices(): DevAppProps {
+  const backend = createEmulatorBackend({ appName: 'dev', persistence: browserLocalPersistence });
+  const standIns = createStandInServices(
+    createCoreStandIns({ backend, storage: AsyncStorage, languageTags: navigator.languages }),
+  );
+
+  standIns.network.setConnected(navigator.onLine);
+  window.addEventListener('online', () => standIns.network.setConnected(true));
+  window.addEventListener('offline', () => standIns.network.setConnected(false));
+
+  // End-to-end tests and screenshots control the stand-ins through these globals.
+  Object.assign(window, {
+    standIns,
+    signInAsUser: (userId: string) => signInAsUser(backend, userId),
+  });
+
+  return {
+    services: standIns,
+    standIns,
+    hasDevTools: !new URLSearchParams(location.search).has('hideDevTools'),
+  };
+}

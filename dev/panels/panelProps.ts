@@ -1,0 +1,6 @@
+import type { StandInServices } from '../services';
+
+export interface PanelProps {
+  standIns: StandInServices;
+  closeDevTools(): void;
+}

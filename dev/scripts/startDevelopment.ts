@@ -1,0 +1,57 @@
+// `npm run dev`: the emulators, the mail catcher, the sample data and Metro.
+import { parseArgs } from 'node:util';
+import { PORTS } from '../config';
+import { runScript, startChild, waitForExitCode } from './childProcesses';
+import { checkPorts } from './prerequisites';
+import { EMULATOR_LOG_PATH, startBackend } from './startBackend';
+
+function printInstructions(isLan: boolean): void {
+  const phoneHint = isLan
+    ? 'join this Wi-Fi and scan the QR code below with a development build'
+    : 'restart with "npm run dev -- --lan", then open a development build';
+  console.log(`
+Rallyline is starting.
+  Browser preview  http://localhost:${PORTS.metro}
+  Phone            ${phoneHint}
+                   (make one with "npx expo run:ios --device" or "npx expo run:android --device")
+  Sample accounts  open the DEV tab at the edge of the app
+  Sign-in mail     is printed here
+  Function logs    ${EMULATOR_LOG_PATH}
+Press Ctrl-C to stop everything.
+`);
+}
+
+void runScript(async () => {
+  const { lan: isLan } = parseArgs({
+    options: { lan: { type: 'boolean', default: false } },
+  }).values;
+  await checkPorts({ metro: PORTS.metro });
+  const functionsBuild = await startBackend({
+    isLan,
+    onMail: (mail) => console.log(`\nMail to ${mail.recipient}: ${mail.subject}\n${mail.text}`),
+  });
+
+  const seedExitCode = await waitForExitCode(
+    startChild('tsx', ['dev/seed/index.ts'], { stdio: 'inherit' }),
+  );
+  if (seedExitCode !== 0) return seedExitCode;
+  await functionsBuild.watch();
+
+  printInstructions(isLan);
+  const metro = startChild(
+    'expo',
+    [
+      'start',
+      'dev',
+      '--dev-client',
+      '--port',
+      String(PORTS.metro),
+      isLan ? '--lan' : '--localhost',
+    ],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, ...(process.stdout.isTTY ? {} : { EXPO_UNSTABLE_HEADLESS: '1' }) },
+    },
+  );
+  return waitForExitCode(metro);
+});

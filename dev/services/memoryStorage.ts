@@ -1,0 +1,15 @@
+import type { DeviceStorage } from '../../app/services/core';
+
+/** AsyncStorage in memory. Giving the same one to a second app instance simulates a restart. */
+export function createMemoryStorage(): DeviceStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    multiSet: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}

@@ -1,0 +1,3 @@
+import { closeTestBackends } from '../backend';
+
+afterAll(closeTestBackends);
