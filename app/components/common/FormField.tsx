@@ -1,0 +1,37 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+  /** Shown while the form's schema refuses the field. */
+  invalidMessage: string;
+}
+
+/** A text field bound to a react-hook-form form. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  invalidMessage,
+  ...props
+}: FormFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.invalid ? invalidMessage : null}
+      {...props}
+    />
+  );
+}

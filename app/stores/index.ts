@@ -1,0 +1,33 @@
+import type { Services } from '../services';
+import { createLanguageStore } from './languageStore';
+import { createAccountStores } from './account';
+import { createMatchesStores } from './matches';
+import { createPassStores } from './pass';
+import { createScoringStores } from './scoring';
+import { createSharingStores } from './sharing';
+import { createCourtsStores } from './courts';
+import { createLogbookStores } from './logbook';
+import { createNotificationsStores } from './notifications';
+import { createNativeStores } from './native';
+
+/** Creates the stores of one app instance. */
+export function createStores(services: Services) {
+  const accountStores = createAccountStores(services);
+  const baseStores = {
+    language: createLanguageStore(services),
+    ...accountStores,
+    ...createMatchesStores(services, accountStores),
+  };
+  return {
+    ...baseStores,
+    ...createPassStores(),
+    ...createScoringStores(services, baseStores),
+    ...createSharingStores(services, baseStores),
+    ...createCourtsStores(services, baseStores),
+    ...createLogbookStores(services, baseStores),
+    ...createNotificationsStores(services, baseStores),
+    ...createNativeStores(services, baseStores),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
