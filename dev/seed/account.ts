@@ -3,7 +3,7 @@ import { getUsernameRef } from '../../functions/src/account/usernames';
 import { auth, firestore } from '../../functions/src/firebase';
 import { getEntitlementRef } from '../../functions/src/pass/entitlements';
 import type { Profile, PublicProfile } from '../../models/account';
-import { FREE_MATCH_LIMIT, type Entitlement } from '../../models/pass';
+import type { Entitlement } from '../../models/pass';
 import { SAMPLE_ACCOUNTS } from './sampleAccounts';
 
 interface AccountSeed {
@@ -43,8 +43,6 @@ export async function writeAccount({
 
 export async function seedAccount(): Promise<void> {
   for (const account of Object.values(SAMPLE_ACCOUNTS)) {
-    // Old Town has used its free matches, so New match opens the paywall.
-    const matchesStarted = account === SAMPLE_ACCOUNTS.oldTown ? FREE_MATCH_LIMIT : 0;
-    await writeAccount({ ...account, matchesStarted });
+    if (!(await getUsernameRef(account.username).get()).exists) await writeAccount(account);
   }
 }

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FREE_MATCH_LIMIT, type PassProduct } from '../../../models/pass';
+import { Banner, Button, Screen, Skeleton, Text } from '../../components/common';
+import { BillingNotice } from '../../components/pass/BillingNotice';
+import { OfferList } from '../../components/pass/OfferList';
+import { PassHero } from '../../components/pass/PassHero';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useAppleLinks } from '../../hooks/pass/useAppleLinks';
+import { useBillingRequest, useOffers } from '../../hooks/pass/useBilling';
+import { usePass } from '../../hooks/pass/usePass';
+import { usePaywallExit } from '../../hooks/pass/usePaywallExit';
+
+export function PaywallScreen() {
+  const { t } = useTranslation(['pass', 'common', 'account']);
+  const navigation = useNavigation();
+  const { isSignedIn } = useAccount();
+  const { remainingFreeMatchCount } = usePass();
+  const { openTerms } = useAppleLinks();
+  const { data: offers = [], isFetching, isError, refetch } = useOffers();
+  const request = useBillingRequest();
+  const [selectedProduct, setSelectedProduct] = useState<PassProduct>('yearly');
+  const offer = offers.find(({ product }) => product === selectedProduct) ?? offers[0];
+  const isRestoring = request.isPending && request.variables === 'restore';
+  const openSignIn = () => navigation.navigate('SignIn');
+  usePaywallExit();
+
+  function renderOffers() {
+    if (offer)
+      return (
+        <OfferList
+          offers={offers}
+          selectedProduct={offer.product}
+          isDisabled={request.isPending}
+          onSelect={setSelectedProduct}
+        />
+      );
+    if (isFetching) return <Skeleton rowCount={3} cardHeight={62} />;
+    if (isError)
+      return (
+        <Banner
+          tone="danger"
+          icon="cloud-offline-outline"
+          title={t('offersFailed')}
+          action={{ label: t('common:retry'), onPress: refetch }}
+        />
+      );
+    return (
+      <Banner
+        icon="storefront-outline"
+        title={t('unavailable.title')}
+        message={t('unavailable.message')}
+      />
+    );
+  }
+
+  function renderFooter() {
+    if (!isSignedIn) return <Button label={t('signInFirst')} onPress={openSignIn} />;
+    if (!offer) return null;
+    return (
+      <>
+        <BillingNotice outcome={request.data} error={request.error} />
+        <Button
+          label={t(`buy.${offer.product}`, { price: offer.displayPrice })}
+          disabled={isRestoring}
+          isLoading={request.isPending && !isRestoring}
+          onPress={() => request.mutate(offer.product)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('name')} footer={renderFooter()}>
+      <PassHero
+        headline={
+          remainingFreeMatchCount === 0
+            ? t('headline.limitReached', { limit: FREE_MATCH_LIMIT })
+            : t('headline.default')
+        }
+      />
+      {renderOffers()}
+      <Text variant="secondary" color="textMuted" align="center">
+        {offer &&
+          `${offer.product === 'lifetime' ? t('terms.lifetime') : t('terms.subscription')} `}
+        {t('alwaysFree')}
+      </Text>
+      {offer && (
+        <View style={styles.links}>
+          <Button
+            variant="text"
+            isCompact
+            label={t('restore')}
+            disabled={request.isPending}
+            isLoading={isRestoring}
+            onPress={isSignedIn ? () => request.mutate('restore') : openSignIn}
+          />
+          <Button
+            variant="text"
+            isCompact
+            role="link"
+            label={t('terms.link')}
+            onPress={openTerms}
+          />
+          <Button
+            variant="text"
+            isCompact
+            label={t('account:privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -8 },
+});
