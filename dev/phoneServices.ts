@@ -24,5 +24,7 @@ export function createDevServices(): DevAppProps {
       languageTags: phoneServices.getLanguageTags(),
     }),
   );
-  return { services: { ...phoneServices }, standIns, hasDevTools: true };
+  // The stores and identity providers know no development build.
+  const { billing, platformSignIn } = standIns;
+  return { services: { ...phoneServices, billing, platformSignIn }, standIns, hasDevTools: true };
 }

@@ -1,5 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import { z } from 'zod';
+import { MatchRuleError } from '../../models/scoring';
 
 /** A failed request. `reason` selects the locale key `errors.<reason>`. */
 export class ApiError extends Error {
@@ -25,9 +26,10 @@ const REASONS_BY_CODE: Record<string, string> = {
   'permission-denied': 'forbidden',
 };
 
-/** Classifies any error from a callable, Firestore or Authentication. */
+/** Classifies any error from a callable, Firestore, Authentication or the scoring engine. */
 export function getErrorReason(error: unknown): string {
   if (error instanceof ApiError) return error.reason;
+  if (error instanceof MatchRuleError) return error.code;
   if (!(error instanceof FirebaseError)) return 'unknown';
   const serverReason = serverErrorSchema.safeParse(error).data?.details.reason;
   return serverReason ?? REASONS_BY_CODE[error.code] ?? 'unknown';

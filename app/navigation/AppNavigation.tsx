@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { FONT_ASSETS } from '../config/fontAssets';
 import { darkColors, useColors, type Colors } from '../config/theme';
@@ -33,6 +33,8 @@ export function AppNavigation() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLanguageLoaded = useStore(language.override, (state) => state.isLoaded);
   const isAccountLoaded = useStore(account, (state) => state.status !== 'loading');
+
+  useEffect(() => account.getState().start(), [account]);
 
   if (fontError) throw fontError;
   if (!areFontsLoaded || !isLanguageLoaded || !isAccountLoaded) return null;

@@ -9,7 +9,7 @@ import { useStores } from '../context/StoresContext';
 import type { RootParams } from './params';
 import type { Route } from './route';
 import { HOME_ROUTES } from './homeRoutes';
-import { ACCOUNT_ROUTES } from './accountRoutes';
+import { ACCOUNT_ROUTES, ONBOARDING_ROUTES } from './accountRoutes';
 import { PASS_ROUTES } from './passRoutes';
 import { SCORING_ROUTES } from './scoringRoutes';
 import { SHARING_ROUTES } from './sharingRoutes';
@@ -23,6 +23,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 // The first route that exists in the account's status is the initial screen.
 const ROUTES = [
+  ...ONBOARDING_ROUTES,
   ...HOME_ROUTES,
   ...ACCOUNT_ROUTES,
   ...PASS_ROUTES,
@@ -35,7 +36,7 @@ const ROUTES = [
   ...NOTIFICATIONS_ROUTES,
 ];
 
-const APP_STATUSES: Route['statuses'] = ['guest', 'signedIn'];
+const APP_STATUSES: Route['statuses'] = ['guest', 'needsUsername', 'signedIn'];
 
 const OPTIONS_BY_PRESENTATION = {
   page: {},

@@ -23,7 +23,7 @@ export async function readLatestMail(recipient: string): Promise<CaughtMail> {
 }
 
 /** Starts an SMTP server on loopback that delivers nothing and keeps each address's latest mail. */
-export async function startMailCatcher(onMail: (mail: CaughtMail) => void): Promise<SMTPServer> {
+export async function startMailCatcher(onMail?: (mail: CaughtMail) => void): Promise<SMTPServer> {
   await mkdir(MAIL_DIRECTORY, { recursive: true });
 
   async function storeMail(stream: SMTPServerDataStream, recipients: string[]): Promise<void> {
@@ -31,7 +31,7 @@ export async function startMailCatcher(onMail: (mail: CaughtMail) => void): Prom
     for (const recipient of recipients) {
       const mail = { recipient, subject, text, html: html || '' };
       await writeFile(getMailPath(recipient), JSON.stringify(mail));
-      onMail(mail);
+      onMail?.(mail);
     }
   }
 

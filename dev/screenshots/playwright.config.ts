@@ -7,7 +7,6 @@ export default defineConfig({
   ...BROWSER_CONFIG,
   testMatch: '*.shots.ts',
   outputDir: '../../test-results',
-  globalSetup: './seedSampleData.ts',
   projects: [
     { name: 'en', use: { ...use, locale: 'en-GB', viewport: { width: 390, height: 844 } } },
     { name: 'de', use: { ...use, locale: 'de-DE', viewport: { width: 320, height: 568 } } },

@@ -5,6 +5,6 @@ import { startBackend } from './startBackend';
 void runScript(async () => {
   const [command, ...args] = process.argv.slice(2);
   if (!command) throw new Error('Usage: runWithBackend.ts <command> [arguments]');
-  await startBackend({ isLan: false, onMail: () => undefined });
+  await startBackend();
   return waitForExitCode(startChild(command, args, { stdio: 'inherit' }));
 });

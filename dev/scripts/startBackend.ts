@@ -13,8 +13,8 @@ const LAN_CONFIG_PATH = 'firebase.lan.json';
 
 interface BackendOptions {
   /** Opens the Auth, Firestore and Functions emulators to the local network. */
-  isLan: boolean;
-  onMail(mail: CaughtMail): void;
+  isLan?: boolean;
+  onMail?(mail: CaughtMail): void;
 }
 
 async function writeLanConfig(): Promise<string> {
@@ -60,7 +60,7 @@ async function startEmulators(configPath: string): Promise<void> {
 }
 
 /** Starts the emulators and the mail catcher, and returns the build context of the functions. */
-export async function startBackend({ isLan, onMail }: BackendOptions): Promise<BuildContext> {
+export async function startBackend({ isLan, onMail }: BackendOptions = {}): Promise<BuildContext> {
   checkCommands();
   await checkPorts({
     auth: PORTS.auth,
@@ -81,4 +81,11 @@ export async function startBackend({ isLan, onMail }: BackendOptions): Promise<B
   console.log(`Starting the Firebase emulators on ${isLan ? 'the local network' : LOOPBACK_HOST}`);
   await startEmulators(isLan ? await writeLanConfig() : 'firebase.dev.json');
   return functionsBuild;
+}
+
+export async function seedSampleData(): Promise<void> {
+  const exitCode = await waitForExitCode(
+    startChild('tsx', ['dev/seed/index.ts'], { stdio: 'inherit' }),
+  );
+  if (exitCode !== 0) throw new Error(`dev/seed/index.ts failed with exitCode=${exitCode}`);
 }

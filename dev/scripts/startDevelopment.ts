@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { PORTS } from '../config';
 import { runScript, startChild, waitForExitCode } from './childProcesses';
 import { checkPorts } from './prerequisites';
-import { EMULATOR_LOG_PATH, startBackend } from './startBackend';
+import { EMULATOR_LOG_PATH, seedSampleData, startBackend } from './startBackend';
 
 function printInstructions(isLan: boolean): void {
   const phoneHint = isLan
@@ -31,10 +31,7 @@ void runScript(async () => {
     onMail: (mail) => console.log(`\nMail to ${mail.recipient}: ${mail.subject}\n${mail.text}`),
   });
 
-  const seedExitCode = await waitForExitCode(
-    startChild('tsx', ['dev/seed/index.ts'], { stdio: 'inherit' }),
-  );
-  if (seedExitCode !== 0) return seedExitCode;
+  await seedSampleData();
   await functionsBuild.watch();
 
   printInstructions(isLan);

@@ -18,7 +18,7 @@ export const BROWSER_CONFIG = {
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
-      args: ['--disable-gpu', '--disable-quic'],
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
     },
   },
   webServer: {

@@ -15,7 +15,7 @@ interface OptionSheetProps<Value> {
   title: string;
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   onClose(): void;
 }
 

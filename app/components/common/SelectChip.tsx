@@ -8,7 +8,7 @@ interface SelectChipProps<Value> {
   title: string;
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   icon?: IconName;
   background?: ColorName;
   isSelected?: boolean;

@@ -12,6 +12,5 @@ export function usePagedQuery<Item>(
     initialPageParam: null as PageCursor,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
-    staleTime: 0,
   });
 }

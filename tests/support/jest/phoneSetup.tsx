@@ -41,6 +41,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   return { __esModule: true, default: Modal };
 });
 
+// react-native-toast-notifications draws in React Native's deprecated SafeAreaView.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: (key, message) => key !== 'safe-area-view-deprecated' && console.warn(message),
+}));
+
 configure({ asyncUtilTimeout: 30_000 });
 
 afterAll(closeTestBackends);

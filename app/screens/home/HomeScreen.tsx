@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MatchView } from '../../../models/matches';
+import { Button, Screen } from '../../components/common';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { LatestMatches } from '../../components/home/LatestMatches';
+import { ResumeCard } from '../../components/home/ResumeCard';
+import { SyncBanner } from '../../components/matches/SyncBanner';
+import { WatchConflictBanner } from '../../components/native/WatchConflictBanner';
+import { FreeMatchesNotice } from '../../components/pass/FreeMatchesNotice';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useMatchActions } from '../../hooks/matches/useMatchActions';
+import { useOwnMatches } from '../../hooks/matches/useOwnMatches';
+import { usePassGate } from '../../hooks/pass/usePassGate';
+
+const LATEST_MATCH_COUNT = 5;
+
+function isResumable(match: MatchView): boolean {
+  return match.status === 'live' || match.status === 'paused';
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { isSignedIn } = useAccount();
+  const { requireMatchAllowance } = usePassGate();
+  const { refresh } = useMatchActions();
+  const matches = useOwnMatches();
+  const resumableMatches = matches.filter(isResumable);
+  const latestMatches = matches.filter((match) => !isResumable(match)).slice(0, LATEST_MATCH_COUNT);
+
+  return (
+    <Screen
+      header={<HomeHeader />}
+      onRefresh={isSignedIn ? refresh : undefined}
+      contentStyle={styles.content}
+    >
+      <SyncBanner />
+      <WatchConflictBanner />
+      {resumableMatches.map((match) => (
+        <ResumeCard key={match.id} match={match} />
+      ))}
+      <View style={styles.actions}>
+        <Button
+          label={t('newMatch')}
+          icon="add"
+          onPress={() => requireMatchAllowance(() => navigation.navigate('NewMatch'))}
+          style={styles.mainAction}
+        />
+        <Button
+          label={t('courts')}
+          icon="map-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate('Courts')}
+        />
+      </View>
+      <FreeMatchesNotice />
+      {(latestMatches.length > 0 || resumableMatches.length === 0) && (
+        <LatestMatches matches={latestMatches} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12 },
+  actions: { flexDirection: 'row', gap: 8 },
+  mainAction: { flex: 1 },
+});
