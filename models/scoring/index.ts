@@ -45,3 +45,5 @@ export {
 } from './sets';
 export { getOpposingTeam, TEAMS, teamSchema, type Team } from './team';
 export { matchLogSchema } from './validation';
+export { getScoreChange } from './scoreChange';
+export { deriveSetTimeline, type TimelineEntry } from './setTimeline';

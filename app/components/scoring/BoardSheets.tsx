@@ -1,0 +1,27 @@
+import type { Scoreboard } from '../../hooks/scoring/useScoreboard';
+import { BoardMenu } from './BoardMenu';
+import { CourtSheet } from './CourtSheet';
+import { FirstServerSheet } from './FirstServerSheet';
+import { LineupSheet } from './LineupSheet';
+import { RallyLogSheet } from './RallyLogSheet';
+import { TimeoutSheet } from './TimeoutSheet';
+
+interface BoardSheetsProps {
+  board: Scoreboard;
+  isLandscape: boolean;
+}
+
+/** A sheet that edits the match closes when this phone can no longer score. */
+export function BoardSheets({ board, isLandscape }: BoardSheetsProps) {
+  const { sheet, canPlay } = board;
+  return (
+    <>
+      <BoardMenu board={board} isLandscape={isLandscape} />
+      {sheet?.name === 'rallyLog' && <RallyLogSheet board={board} />}
+      {sheet?.name === 'court' && <CourtSheet board={board} initialPlayer={sheet.player} />}
+      {canPlay && sheet?.name === 'timeout' && <TimeoutSheet board={board} />}
+      {canPlay && sheet?.name === 'lineups' && <LineupSheet board={board} />}
+      {canPlay && sheet?.name === 'firstServer' && <FirstServerSheet board={board} />}
+    </>
+  );
+}

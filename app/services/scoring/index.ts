@@ -1,0 +1,12 @@
+import type { CoreServices } from '../core';
+import { scoreboardDisplay, type ScoreboardDisplay } from './scoreboardDisplay';
+import { speech, type Speech } from './speech';
+
+export interface ScoringServices {
+  speech: Speech;
+  scoreboardDisplay: ScoreboardDisplay;
+}
+
+export function createScoringServices(_core: CoreServices): ScoringServices {
+  return { speech, scoreboardDisplay };
+}
