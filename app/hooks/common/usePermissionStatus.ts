@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import type { Permission } from '../../services/core/permission';
 
-export type PermissionStatus = 'pending' | 'granted' | 'denied';
+type PermissionStatus = 'pending' | 'granted' | 'denied';
 
 /** Requests `permission` on mount, and checks it again when the user returns from Settings. */
 export function usePermissionStatus(permission: Permission): PermissionStatus {
