@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useComments } from '../../hooks/community/useComments';
+import { Button, ErrorBanner, QueryContent, Skeleton, Text } from '../common';
+import { CommentRow } from './CommentRow';
+
+interface CommentListProps {
+  matchId: string;
+  matchOwnerId: string;
+}
+
+export function CommentList({ matchId, matchOwnerId }: CommentListProps) {
+  const { t } = useTranslation('community');
+  const query = useComments(matchId);
+  return (
+    <View style={styles.list}>
+      <QueryContent query={query} skeleton={<Skeleton rowCount={2} />}>
+        {(comments) => (
+          <>
+            {comments.length === 0 && <Text color="textMuted">{t('comments.empty')}</Text>}
+            {comments.map((comment) => (
+              <CommentRow key={comment.id} comment={comment} matchOwnerId={matchOwnerId} />
+            ))}
+            <ErrorBanner error={query.error} onRetry={query.refetch} />
+          </>
+        )}
+      </QueryContent>
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('comments.showOlder')}
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: 16 } });

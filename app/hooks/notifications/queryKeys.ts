@@ -1,0 +1,4 @@
+export const notificationKeys = {
+  list: ['notifications'],
+  permission: ['pushPermission'],
+} as const;

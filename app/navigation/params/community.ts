@@ -1,0 +1,9 @@
+import type { FollowListKind } from '../../api/community/relations';
+
+export type CommunityParams = {
+  FindPlayers: undefined;
+  Profile: { userId: string };
+  FollowList: { userId: string; kind: FollowListKind };
+  MatchPost: { matchId: string };
+  BlockedPlayers: undefined;
+};

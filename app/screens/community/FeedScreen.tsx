@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AccountGate } from '../../components/account/AccountGate';
+import { EmptyState, IconButton, Screen } from '../../components/common';
+import { PostList } from '../../components/community/PostList';
+import { useAccount } from '../../hooks/account/useAccount';
+
+export function FeedScreen() {
+  const { t } = useTranslation(['community', 'common']);
+  const navigation = useNavigation();
+  const { isSignedIn } = useAccount();
+  const openSearch = () => navigation.navigate('FindPlayers');
+  return (
+    <Screen
+      title={t('common:tabs.Feed')}
+      isScrollable={!isSignedIn}
+      actions={
+        isSignedIn && <IconButton icon="search" label={t('search.title')} onPress={openSearch} />
+      }
+    >
+      <AccountGate message={t('feed.guest')}>
+        <PostList
+          emptyState={
+            <EmptyState
+              icon="people-outline"
+              title={t('feed.emptyTitle')}
+              message={t('feed.emptyMessage')}
+              action={{ label: t('search.title'), icon: 'search', onPress: openSearch }}
+            />
+          }
+        />
+      </AccountGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { createStore } from 'zustand';
+import { z } from 'zod';
+import type { Services } from '../../services';
+import type { BaseStores } from '../baseStores';
+import { createPersistedStore } from '../persistedStore';
+
+export function createNotificationsStores({ storage }: Services, _stores: BaseStores) {
+  return {
+    unreadCount: createStore(() => 0),
+    /** Android allows a second prompt, which only the user's own request should use. */
+    hasAskedForPush: createPersistedStore(storage, {
+      key: 'notifications/hasAsked',
+      schema: z.boolean(),
+      initialValue: false,
+    }),
+  };
+}
+
+export type NotificationsStores = ReturnType<typeof createNotificationsStores>;
