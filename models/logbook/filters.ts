@@ -25,3 +25,7 @@ export function filterMatches<Match extends StatsMatch>(
     .filter((match) => opponentKey === null || getOpponentKey(match) === opponentKey)
     .filter((match) => result === 'all' || summarizeLog(match.log).result === result);
 }
+
+export function hasActiveFilter({ result, opponentKey, period }: LogbookFilters): boolean {
+  return result !== 'all' || opponentKey !== null || period !== 'all';
+}

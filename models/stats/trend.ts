@@ -8,8 +8,9 @@ export type TrendMetric = (typeof TREND_METRICS)[number];
 export const MAX_TREND_POINT_COUNT = 24;
 
 export interface TrendPoint {
-  /** The consecutive matches that the point stands for, oldest first. Never empty. */
-  matches: StatsMatch[];
+  /** The newest of the `matchCount` consecutive matches that the point stands for. */
+  lastMatch: StatsMatch;
+  matchCount: number;
   ratio: Ratio;
 }
 
@@ -39,10 +40,11 @@ export function computeTrend(matches: readonly StatsMatch[], metric: TrendMetric
     (match) => getMetricRatio(match, metric).total > 0,
   );
   const groups = splitEvenly(measured, Math.min(measured.length, MAX_TREND_POINT_COUNT));
-  const points = groups.map((group) => ({
-    matches: group,
-    ratio: sumRatios(group.map((match) => getMetricRatio(match, metric))),
-  }));
+  const points = groups.flatMap((group) => {
+    const lastMatch = group.at(-1);
+    const ratio = sumRatios(group.map((match) => getMetricRatio(match, metric)));
+    return lastMatch ? { lastMatch, matchCount: group.length, ratio } : [];
+  });
   if (metric !== 'winRate') return points;
 
   const ratios = points.map(({ ratio }) => ratio);

@@ -1,0 +1,48 @@
+import type { RefObject } from 'react';
+import { Linking, PixelRatio, Platform, type View } from 'react-native';
+import Share, { Social } from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
+
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+export interface ImageSharing {
+  /** Renders the view to a temporary PNG file of `size` pixels and returns its URI. */
+  captureView(view: RefObject<View | null>, size: PixelSize): Promise<string>;
+  /** Opens the system's share sheet. Dismissing it is not an error. */
+  shareImage(uri: string, mimeType: string): Promise<void>;
+  canPostStory(): Promise<boolean>;
+  /** Opens Instagram's story editor. Requires `canPostStory`. */
+  postStory(uri: string): Promise<void>;
+}
+
+// react-native-share reports success on iOS even where Instagram is missing.
+async function isInstagramInstalled(): Promise<boolean> {
+  if (Platform.OS === 'ios') return Linking.canOpenURL('instagram-stories://share');
+  return (await Share.isPackageInstalled('com.instagram.android')).isInstalled;
+}
+
+export function createImageSharing(facebookAppId: string | null): ImageSharing {
+  return {
+    async captureView(view, { width, height }) {
+      // react-native-view-shot takes points on iOS and pixels on Android.
+      const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+      const path = await captureRef(view, { width: width / scale, height: height / scale });
+      return path.startsWith('file://') ? path : `file://${path}`;
+    },
+    async shareImage(uri, mimeType) {
+      await Share.open({ url: uri, type: mimeType, failOnCancel: false, useInternalStorage: true });
+    },
+    canPostStory: async () => facebookAppId !== null && isInstagramInstalled(),
+    async postStory(uri) {
+      if (facebookAppId === null) throw new Error('postStory: facebookAppId is not configured');
+      await Share.shareSingle({
+        social: Social.InstagramStories,
+        appId: facebookAppId,
+        backgroundImage: uri,
+      });
+    },
+  };
+}
