@@ -25,8 +25,8 @@ export interface QueryUpdate<Data> {
   changes: { id: string; data: Data }[];
   /** The ids among the changes that do not fit the schema, such as those of a newer app version. */
   unreadableIds: string[];
-  /** The id of every document that the query matches. */
-  ids: string[];
+  /** Returns the id of every document that the query matches. */
+  getIds(): string[];
   /** False while the client is disconnected or still catching up. */
   isCurrent: boolean;
 }
@@ -54,7 +54,7 @@ function listenToQuery<Data>(
         observer.onNext({
           changes: results.flatMap(({ id, data }) => (data ? [{ id, data }] : [])),
           unreadableIds: results.filter(({ data }) => !data).map(({ id }) => id),
-          ids: snapshot.docs.map(({ id }) => id),
+          getIds: () => snapshot.docs.map(({ id }) => id),
           isCurrent: !snapshot.metadata.fromCache,
         });
       },

@@ -116,7 +116,7 @@ export function startDownloader({
 
   function storeJoinedMatches({
     changes,
-    ids,
+    getIds,
     unreadableIds,
     isCurrent,
   }: QueryUpdate<MatchDocument>): void {
@@ -126,6 +126,7 @@ export function startDownloader({
     );
     onUnreadable(unreadableIds);
     if (!isCurrent) return;
+    const joinedIds = new Set(getIds());
     // A record with unsent commands stays, until the scorer has been told of the refusal.
     const leftRecords = table
       .list()
@@ -134,7 +135,7 @@ export function startDownloader({
           record.kind === 'match' &&
           !record.outbox &&
           record.info.participantIds.includes(userId) &&
-          !ids.includes(record.id),
+          !joinedIds.has(record.id),
       );
     table.remove(leftRecords.map(({ id }) => id));
   }
