@@ -28,7 +28,7 @@ export const fixtureDraftSchema = fixtureScheduleSchema
   .extend({ homeId: idSchema, awayId: idSchema })
   .refine(({ homeId, awayId }) => homeId !== awayId, {
     path: ['awayId'],
-    error: 'fixture-same-team',
+    error: 'awayId must differ from homeId',
   });
 
 export type FixtureDraft = z.infer<typeof fixtureDraftSchema>;

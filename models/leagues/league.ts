@@ -26,7 +26,7 @@ export const DEFAULT_POINTS_RULE: PointsRule = {
   pointsLoss: 0,
 };
 
-const leagueKindSchema = z.enum(['friends', 'local']);
+export const leagueKindSchema = z.enum(['friends', 'local']);
 
 /** What the organiser enters at creation. */
 export const leagueSetupSchema = z
@@ -40,11 +40,11 @@ export const leagueSetupSchema = z
   })
   .refine(({ kind, town }) => kind === 'friends' || town !== '', {
     path: ['town'],
-    error: 'league-town-required',
+    error: 'town is required when kind is local',
   })
   .refine(({ pointsWin, pointsLoss }) => pointsWin > pointsLoss, {
     path: ['pointsWin'],
-    error: 'league-points-order',
+    error: 'pointsWin must exceed pointsLoss',
   });
 
 export type LeagueSetup = z.infer<typeof leagueSetupSchema>;

@@ -46,6 +46,10 @@ export const memberSchema = z.object({
 
 export type Member = z.infer<typeof memberSchema>;
 
+export interface RankedMember extends Member {
+  rank: number;
+}
+
 export function buildMember({
   userId,
   role,

@@ -26,7 +26,12 @@ export const leagueRequestSchema = z.discriminatedUnion('type', [
     leagueName: z.string(),
     teamName: z.string(),
   }),
-  requestBaseSchema.extend({ type: z.literal('challenge'), terms: challengeTermsSchema }),
+  requestBaseSchema.extend({
+    type: z.literal('challenge'),
+    senderName: z.string(),
+    recipientName: z.string(),
+    terms: challengeTermsSchema,
+  }),
 ]);
 
 export type LeagueRequest = z.infer<typeof leagueRequestSchema>;

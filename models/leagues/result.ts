@@ -10,7 +10,9 @@ import {
 
 export const MAX_SET_POINTS = 99;
 
-export const sideSchema = z.enum(['home', 'away']);
+export const SIDES = ['home', 'away'] as const;
+
+export const sideSchema = z.enum(SIDES);
 
 export type Side = z.infer<typeof sideSchema>;
 
@@ -21,9 +23,14 @@ export const sheetSetSchema = z.object({ home: setPointsSchema, away: setPointsS
 
 export type ResultSet = Record<Side, number>;
 
-export type SheetProblem =
-  | { reason: 'sheet-set-invalid' | 'sheet-set-surplus'; setIndex: number }
-  | { reason: 'sheet-incomplete' };
+/** A set as it stands in two text fields. */
+export type TypedSet = Record<Side, string>;
+
+export interface SheetProblem {
+  reason: 'sheet-set-invalid' | 'sheet-set-surplus' | 'sheet-incomplete';
+  /** The set that is wrong or missing, starting at 1. */
+  setIndex: number;
+}
 
 export function getOtherSide(side: Side): Side {
   return side === 'home' ? 'away' : 'home';
@@ -37,12 +44,12 @@ export function getWinningSide(sets: readonly ResultSet[]): Side {
   return countSetsWon(sets, 'home') > countSetsWon(sets, 'away') ? 'home' : 'away';
 }
 
-export function isMatchDecided(format: MatchFormat, sets: readonly ResultSet[]): boolean {
+function isMatchDecided(format: MatchFormat, sets: readonly ResultSet[]): boolean {
   return countSetsWon(sets, getWinningSide(sets)) >= getSetsToWin(format);
 }
 
 /** A score is final when it wins the set and the score one rally earlier did not. */
-export function isFinalSetScore(format: MatchFormat, setIndex: number, set: ResultSet): boolean {
+function isFinalSetScore(format: MatchFormat, setIndex: number, set: ResultSet): boolean {
   const target = getSetTarget(format, setIndex);
   const pointsA = Math.max(set.home, set.away);
   const pointsB = Math.min(set.home, set.away);
@@ -51,7 +58,7 @@ export function isFinalSetScore(format: MatchFormat, setIndex: number, set: Resu
   return isWon && !wasWonEarlier;
 }
 
-/** Returns the first reason why `sets` cannot be a finished match, or null. setIndex starts at 1. */
+/** Returns the first reason why `sets` cannot be a finished match, or null. */
 export function findSheetProblem(
   format: MatchFormat,
   sets: readonly ResultSet[],
@@ -62,7 +69,18 @@ export function findSheetProblem(
       return { reason: 'sheet-set-surplus', setIndex };
     if (!isFinalSetScore(format, setIndex, set)) return { reason: 'sheet-set-invalid', setIndex };
   }
-  return isMatchDecided(format, sets) ? null : { reason: 'sheet-incomplete' };
+  return isMatchDecided(format, sets)
+    ? null
+    : { reason: 'sheet-incomplete', setIndex: sets.length + 1 };
+}
+
+/** Drops the empty sets at the end. Any other empty field becomes NaN, which is no final score. */
+export function parseTypedSets(typedSets: readonly TypedSet[]): ResultSet[] {
+  const setCount =
+    typedSets.map(({ home, away }) => home !== '' || away !== '').lastIndexOf(true) + 1;
+  return typedSets
+    .slice(0, setCount)
+    .map(({ home, away }) => ({ home: parseInt(home, 10), away: parseInt(away, 10) }));
 }
 
 /** The team that forfeits loses every set 0-25 (FIVB 6.4.1). */

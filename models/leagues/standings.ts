@@ -1,11 +1,7 @@
 import { getSetsToWin, type MatchFormat } from '../scoring';
 import type { PointsRule } from './league';
-import type { Member, TeamRecord } from './member';
+import type { Member, RankedMember, TeamRecord } from './member';
 import { countSetsWon, getOtherSide, getWinningSide, type ResultSet, type Side } from './result';
-
-export interface StandingsRow extends Member {
-  rank: number;
-}
 
 type TableRules = PointsRule & { format: MatchFormat };
 
@@ -69,13 +65,13 @@ function splitByCriterion(members: readonly Member[], criterion: Criterion): Mem
 }
 
 /** Orders the table. Teams that no criterion separates share a rank, in order of joining. */
-export function rankStandings(members: readonly Member[]): StandingsRow[] {
+export function rankStandings(members: readonly Member[]): RankedMember[] {
   const membersByJoinTime = [...members].sort((first, second) => first.joinedAt - second.joinedAt);
   const tiedGroups = RANKING_CRITERIA.reduce(
     (groups, criterion) => groups.flatMap((group) => splitByCriterion(group, criterion)),
     [membersByJoinTime],
   );
-  const rows: StandingsRow[] = [];
+  const rows: RankedMember[] = [];
   for (const group of tiedGroups) {
     const rank = rows.length + 1;
     rows.push(...group.map((member) => ({ ...member, rank })));

@@ -59,9 +59,10 @@ export async function requireMember(
   transaction: Transaction,
   leagueId: string,
   userId: string,
-): Promise<Member> {
+): Promise<Member & { teamName: string }> {
   const member = await readMember(transaction, leagueId, userId);
-  if (member && member.role !== 'former') return member;
+  // A former member has no team name.
+  if (member?.teamName) return { ...member, teamName: member.teamName };
   throw createRequestError(
     'failed-precondition',
     'league-not-member',

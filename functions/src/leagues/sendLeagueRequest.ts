@@ -99,8 +99,8 @@ async function buildChallenge(
       'recipientId must not be the caller',
     );
   }
-  await requireMember(transaction, WORLD_LEAGUE_ID, senderId);
-  await requireMember(transaction, WORLD_LEAGUE_ID, recipientId);
+  const sender = await requireMember(transaction, WORLD_LEAGUE_ID, senderId);
+  const recipient = await requireMember(transaction, WORLD_LEAGUE_ID, recipientId);
   const playerIds = [senderId, recipientId];
   const id = getRequestId('challenge', WORLD_LEAGUE_ID, playerIds);
   const hasOpenFixture = await hasDocuments(
@@ -123,6 +123,8 @@ async function buildChallenge(
     id,
     type: 'challenge',
     leagueId: WORLD_LEAGUE_ID,
+    senderName: sender.teamName,
+    recipientName: recipient.teamName,
     terms,
   };
 }

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getFixtureKey, type League } from '../../../models/leagues';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useDisputedFixtures, useOwnLeagues } from '../../hooks/leagues/leagueQueries';
+import { Banner } from '../common';
+import { ConfirmResultCards } from './ConfirmResultCards';
+import { RequestCards } from './RequestCards';
+
+interface LeagueNoticesProps {
+  league: League;
+}
+
+/** Everything in a league that asks for the user's attention. */
+export function LeagueNotices({ league }: LeagueNoticesProps) {
+  const { t } = useTranslation('leagues');
+  const navigation = useNavigation();
+  const { userId } = useAccount();
+  const nextSeason = useOwnLeagues().data?.find(({ id }) => id === league.nextSeasonId);
+
+  return (
+    <>
+      {nextSeason && (
+        <Banner
+          icon="flag-outline"
+          title={t('newSeason.started', { season: nextSeason.season })}
+          action={{
+            label: t('open'),
+            onPress: () => navigation.navigate('LeagueDetail', { leagueId: nextSeason.id }),
+          }}
+        />
+      )}
+      {league.memberIds.length === 1 && (
+        <Banner
+          tone="accent"
+          icon="person-add-outline"
+          title={t('invite.promptTitle')}
+          message={t('invite.free')}
+          action={{
+            label: t('invite.action'),
+            onPress: () => navigation.navigate('InviteToLeague', { leagueId: league.id }),
+          }}
+        />
+      )}
+      <ConfirmResultCards leagueId={league.id} />
+      <RequestCards leagueId={league.id} />
+      {league.ownerId === userId && <DisputeBanners league={league} />}
+    </>
+  );
+}
+
+function DisputeBanners({ league }: LeagueNoticesProps) {
+  const { t } = useTranslation('leagues');
+  const navigation = useNavigation();
+  const { data: fixtures = [] } = useDisputedFixtures(league.id);
+  return fixtures.map((fixture) => (
+    <Banner
+      key={fixture.id}
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('status.disputed')}
+      message={t('fixture.teams', { home: fixture.homeName, away: fixture.awayName })}
+      action={{
+        label: t('open'),
+        onPress: () => navigation.navigate('Fixture', getFixtureKey(fixture)),
+      }}
+    />
+  ));
+}

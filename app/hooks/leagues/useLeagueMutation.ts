@@ -1,0 +1,46 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { z } from 'zod';
+
+import type { CallableDefinition } from '../../../models/callable';
+import { callFunction } from '../../api/callFunction';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../common/useToast';
+import { LEAGUES_QUERY_KEY } from './leagueQueries';
+
+interface MutationCallbacks<Input, Output> {
+  onSuccess?(response: Output, input: Input): void;
+  onError?(error: Error): void;
+}
+
+/** Calls a league function and reloads league data. The caller shows `error` beside its form. */
+export function useLeagueMutation<Request extends z.ZodType, Response extends z.ZodType>(
+  definition: CallableDefinition<Request, Response>,
+  { onSuccess, onError }: MutationCallbacks<z.input<Request>, z.output<Response>> = {},
+) {
+  const { backend } = useServices();
+  const queryClient = useQueryClient();
+  const reloadLeagues = () => queryClient.invalidateQueries({ queryKey: LEAGUES_QUERY_KEY });
+
+  return useMutation({
+    mutationFn: (input: z.input<Request>) => callFunction(backend, definition, input),
+    onSuccess: (response, input) => {
+      onSuccess?.(response, input);
+      // Stays pending until the screen shows the change.
+      return reloadLeagues();
+    },
+    onError: (error) => {
+      onError?.(error);
+      // A refusal often means that the screen is out of date.
+      void reloadLeagues();
+    },
+  });
+}
+
+/** As useLeagueMutation, for a button without a form: a failure is shown as a toast. */
+export function useLeagueAction<Request extends z.ZodType, Response extends z.ZodType>(
+  definition: CallableDefinition<Request, Response>,
+  onSuccess?: (response: z.output<Response>, input: z.input<Request>) => void,
+) {
+  const { showError } = useToast();
+  return useLeagueMutation(definition, { onSuccess, onError: showError });
+}
