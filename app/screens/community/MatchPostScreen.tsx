@@ -15,6 +15,7 @@ import { PostCard } from '../../components/community/PostCard';
 import { POST_CARD_HEIGHT } from '../../components/community/PostList';
 import { PostStats } from '../../components/community/PostStats';
 import { ReportSheet } from '../../components/community/ReportSheet';
+import { MatchPhotos } from '../../components/logbook/MatchPhotos';
 import { useUserId } from '../../hooks/account/useUserId';
 import { usePost } from '../../hooks/community/usePosts';
 import type { ScreenProps } from '../../navigation/params';
@@ -62,6 +63,7 @@ export function MatchPostScreen({ route, navigation }: ScreenProps<'MatchPost'>)
           post ? (
             <>
               <PostCard post={post} />
+              <MatchPhotos matchId={matchId} />
               <SegmentedControl
                 label={t('post.title')}
                 options={SECTIONS.map((value) => ({ value, label: t(`post.sections.${value}`) }))}

@@ -1,0 +1,145 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { StandInServices } from '../../../dev/services';
+import { buildNotification, type NotificationInput } from '../../../models/notifications';
+import { readNotifications, writeNotification, writeSharedMatch } from '../../support/community';
+import { createTestServices, pressButton, renderApp } from '../../support/renderApp';
+import {
+  createTestAccount,
+  createTestUser,
+  type TestAccount,
+  type TestUser,
+} from '../../support/users';
+import { answerDialog, findButton } from '../community/communityActions';
+
+let user: TestUser;
+let actor: TestAccount;
+let services: StandInServices;
+
+beforeEach(async () => {
+  [user, actor] = await Promise.all([
+    createTestUser(),
+    createTestAccount({ displayName: 'Riverside' }),
+  ]);
+  services = createTestServices({ backend: user.backend });
+});
+
+const getUsers = () => ({ userId: user.userId, actorId: actor.userId });
+const getPushState = () => services.push.store.getState();
+
+/** Opens the app with one unread notification, which shows that the listener has started. */
+async function openWithNotification(input: NotificationInput = { ...getUsers(), type: 'follow' }) {
+  await writeNotification(input);
+  renderApp(services);
+  await findButton('Notifications, 1 unread');
+}
+
+describe('the list', () => {
+  test('opens a follower and marks the notification as read', async () => {
+    await openWithNotification();
+
+    await pressButton(/^Notifications/);
+    await pressButton(/^Unread, Riverside started following you/);
+
+    expect(await screen.findByText(`@${actor.username}`)).toBeOnTheScreen();
+    await waitFor(async () =>
+      expect(await readNotifications(user)).toMatchObject([{ read: true }]),
+    );
+  });
+
+  test('says that a deleted match is gone', async () => {
+    await openWithNotification({ ...getUsers(), type: 'like', matchId: 'deleted' });
+
+    await pressButton(/^Notifications/);
+    await pressButton(/Riverside liked your match/);
+
+    expect(await screen.findByText('This match is gone')).toBeOnTheScreen();
+  });
+
+  test('clears the badge when all are marked as read', async () => {
+    await openWithNotification();
+    await pressButton(/^Notifications/);
+
+    await pressButton('Mark all as read');
+    await findButton(/^Riverside started following you/);
+    await pressButton('Back');
+
+    expect(await findButton('Notifications')).toBeOnTheScreen();
+  });
+
+  test('shows a new notification while permission is refused', async () => {
+    services.push.store.setState({ permission: 'denied' });
+    await openWithNotification();
+    await pressButton(/^Notifications/);
+    await screen.findByText('Alerts are off');
+
+    await writeNotification({
+      ...getUsers(),
+      type: 'challenge',
+      leagueId: 'world',
+      leagueName: null,
+    });
+
+    expect(
+      await findButton(/Riverside challenged you to a match, World ranking/),
+    ).toBeOnTheScreen();
+    expect(getPushState().shownMessages).toEqual([]);
+  });
+});
+
+describe('alerts', () => {
+  test('permission is asked for at the first follow, not at start-up', async () => {
+    await openWithNotification();
+    await pressButton(/^Notifications/);
+    await pressButton(/started following you/);
+    await screen.findByRole('button', { name: 'Follow Riverside', disabled: false });
+    expect(getPushState().promptCount).toBe(0);
+
+    await pressButton('Follow Riverside');
+
+    await waitFor(() =>
+      expect(getPushState()).toMatchObject({ promptCount: 1, isRegistered: true }),
+    );
+  });
+
+  test('a new notification raises an alert that opens its subject', async () => {
+    services.push.store.setState({ permission: 'granted' });
+    const matchId = await writeSharedMatch(user);
+    await openWithNotification();
+
+    await writeNotification({ ...getUsers(), type: 'like', matchId });
+    await waitFor(() =>
+      expect(getPushState().shownMessages).toMatchObject([{ title: 'Riverside liked your match' }]),
+    );
+    act(() =>
+      getPushState().shownMessages.forEach(({ notification }) => services.push.open(notification)),
+    );
+
+    expect(await screen.findByLabelText('Add a comment')).toBeOnTheScreen();
+  });
+
+  test("another account's alert opens nothing", async () => {
+    await openWithNotification();
+
+    act(() =>
+      services.push.open(
+        buildNotification({ type: 'follow', userId: 'other-user', actorId: actor.userId }, 1),
+      ),
+    );
+
+    expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
+  });
+
+  test('signing out stops the background check', async () => {
+    services.push.store.setState({ permission: 'granted' });
+    await openWithNotification();
+    await waitFor(() => expect(getPushState().isRegistered).toBe(true));
+
+    await pressButton('Your profile');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    await answerDialog('Sign out');
+
+    await findButton('Score without an account');
+    await waitFor(() => expect(getPushState().isRegistered).toBe(false));
+  });
+});
