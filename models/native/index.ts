@@ -1,7 +1,7 @@
 export { createDraftCommands } from './draftCommands';
 export { decideDraft, receiptSchema, type Receipt } from './merge';
 export {
-  parseWatchReport,
+  watchReportSchema,
   revisionSchema,
   WATCH_PROTOCOL_VERSION,
   type PhoneSnapshot,

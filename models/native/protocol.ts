@@ -31,7 +31,7 @@ const watchDraftSchema = z.object({
 export type WatchDraft = z.infer<typeof watchDraftSchema>;
 
 /** Watch to phone. */
-const watchReportSchema = z.object({
+export const watchReportSchema = z.object({
   protocolVersion: z.literal(WATCH_PROTOCOL_VERSION),
   watchId: idSchema,
   revision: revisionSchema,
@@ -70,14 +70,4 @@ export interface PhoneSnapshot extends PhoneState {
   sequence: number;
   /** Server time minus device time. All timestamps in both messages are server time. */
   clockOffsetMs: number;
-}
-
-/** Returns null for text that is not a valid report of this protocol version. */
-export function parseWatchReport(json: string): WatchReport | null {
-  try {
-    return watchReportSchema.safeParse(JSON.parse(json)).data ?? null;
-  } catch (error) {
-    if (error instanceof SyntaxError) return null;
-    throw error;
-  }
 }

@@ -1,0 +1,1 @@
+export { createLiveActivityStatus as createLiveStatus } from './liveActivity';

@@ -1,0 +1,2 @@
+// Android. iOS uses liveStatus.ios.ts.
+export { createOngoingNotification as createLiveStatus } from './ongoingNotification';

@@ -1,0 +1,54 @@
+import {
+  getIsPaired,
+  getIsWatchAppInstalled,
+  getReachability,
+  sendMessage,
+  updateApplicationContext,
+  watchEvents,
+  type WatchPayload,
+} from 'react-native-watch-connectivity';
+import type { WatchLink, WatchStatus } from './types';
+
+async function readStatus(): Promise<WatchStatus> {
+  const [isPaired, isInstalled, isReachable] = await Promise.all([
+    getIsPaired(),
+    getIsWatchAppInstalled(),
+    getReachability(),
+  ]);
+  if (!isPaired) return 'notPaired';
+  if (!isInstalled) return 'notInstalled';
+  return isReachable ? 'connected' : 'outOfRange';
+}
+
+function combineSubscriptions(...unsubscribers: (() => void)[]): () => void {
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+export const watchLink: WatchLink = {
+  subscribeToStatus(listener) {
+    const reportStatus = () => void readStatus().then(listener);
+    reportStatus();
+    return combineSubscriptions(
+      watchEvents.addListener('paired', reportStatus),
+      watchEvents.addListener('installed', reportStatus),
+      watchEvents.addListener('reachability', reportStatus),
+    );
+  },
+
+  subscribeToReports(listener) {
+    function handlePayload({ json }: WatchPayload): void {
+      if (typeof json === 'string') listener(json);
+    }
+    return combineSubscriptions(
+      watchEvents.addListener('message', handlePayload),
+      watchEvents.addListener('user-info', (payloads) => payloads.forEach(handlePayload)),
+    );
+  },
+
+  sendSnapshot(json) {
+    // The application context always arrives, but late. A message is immediate, and its failure
+    // while the watch app is unreachable needs no handling.
+    updateApplicationContext({ json });
+    sendMessage({ json }, undefined, () => {});
+  },
+};
