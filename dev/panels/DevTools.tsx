@@ -11,6 +11,7 @@ import { AccountPanel } from './AccountPanel';
 import { PassPanel } from './PassPanel';
 import { SharingPanel } from './SharingPanel';
 import { NotificationsPanel } from './NotificationsPanel';
+import { LogbookPanel } from './LogbookPanel';
 import { NativePanel } from './NativePanel';
 
 const i18n = createI18n('en');
@@ -57,6 +58,7 @@ export function DevTools({ services, standIns }: DevToolsProps) {
             <AccountPanel {...panelProps} />
             <PassPanel {...panelProps} />
             <SharingPanel {...panelProps} />
+            <LogbookPanel {...panelProps} />
             <NotificationsPanel {...panelProps} />
             <NativePanel {...panelProps} />
           </ScrollView>

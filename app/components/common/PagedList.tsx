@@ -54,7 +54,7 @@ export function PagedList<Item>({
         </View>
       }
       ListEmptyComponent={
-        <View style={styles.padded}>
+        <View style={[styles.padded, styles.empty]}>
           <QueryContent query={query} skeleton={<Skeleton cardHeight={skeletonCardHeight} />}>
             {() => emptyState}
           </QueryContent>
@@ -71,7 +71,8 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.pageMargin },
+  content: { flexGrow: 1, paddingHorizontal: sizes.pageMargin },
   header: { gap: 12 },
+  empty: { flexGrow: 1 },
   padded: { paddingVertical: 12 },
 });

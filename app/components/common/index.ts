@@ -17,6 +17,7 @@ export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { OptionSheet, type Option } from './OptionSheet';
 export { Overline } from './Overline';
+export { PagedList } from './PagedList';
 export { PermissionBanner } from './PermissionBanner';
 export { PullToRefresh } from './PullToRefresh';
 export { QueryContent } from './QueryContent';

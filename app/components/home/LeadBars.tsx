@@ -9,20 +9,22 @@ const MIN_LEAD_RANGE = 4;
 interface LeadBarsProps {
   /** Team A's lead after each rally; negative while team B leads. */
   leads: readonly number[];
+  /** The leads that the vertical axis must hold, so that several sets can share one axis. */
+  scaleLeads?: readonly number[];
   width: number;
   height: number;
 }
 
-export function LeadBars({ leads, width, height }: LeadBarsProps) {
+export function LeadBars({ leads, scaleLeads = leads, width, height }: LeadBarsProps) {
   const colors = useColors();
   const barIndexes = Array.from(
     { length: Math.max(leads.length, MIN_BAR_COUNT) },
     (_, index) => index,
   );
   const getX = scaleBand(barIndexes, [0, width]).paddingInner(0.3);
-  const lowestLead = Math.min(-1, ...leads);
+  const lowestLead = Math.min(-1, ...scaleLeads);
   const getY = scaleLinear(
-    [lowestLead, Math.max(1, lowestLead + MIN_LEAD_RANGE, ...leads)],
+    [lowestLead, Math.max(1, lowestLead + MIN_LEAD_RANGE, ...scaleLeads)],
     [height, 0],
   );
   const axisY = getY(0);

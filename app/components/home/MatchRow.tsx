@@ -4,8 +4,9 @@ import type { MatchView } from '../../../models/matches';
 import { getSetWinner } from '../../../models/scoring';
 import { useColors } from '../../config/theme';
 import { useFormatters } from '../../hooks/common/useFormatters';
-import { ResultBadge, Text, Touchable } from '../common';
+import { Ball, ResultBadge, Text, Touchable } from '../common';
 import type { TouchableProps } from '../common/Touchable';
+import { UploadStatusBadge } from '../matches/UploadStatusBadge';
 
 const RESULTS_BY_WINNER = { A: 'win', B: 'loss' } as const;
 
@@ -14,7 +15,7 @@ interface MatchRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   onPress(): void;
 }
 
-/** One match in a list, seen from the side of its owner. */
+/** One match in a list, as a win or a loss only for its owner. */
 export function MatchRow({ match, onPress, ...props }: MatchRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -24,26 +25,31 @@ export function MatchRow({ match, onPress, ...props }: MatchRowProps) {
   const setsScore = ['A', 'B']
     .map((team) => setWinners.filter((winner) => winner === team).length)
     .join('–');
+  const isOwn = match.role === 'owner';
+  const title = isOwn ? match.opponent : `${match.teamAName} – ${match.teamBName}`;
   const day = formatDay(match.startedAt);
   const setScores = match.sets.map(({ pointsA, pointsB }) => `${pointsA}–${pointsB}`).join(', ');
 
   return (
     <Touchable
-      aria-label={[match.opponent, t(`result.${result}`), setsScore, day].join(', ')}
+      aria-label={[title, isOwn && t(`result.${result}`), setsScore, day]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onPress()}
       {...props}
       style={[styles.row, { backgroundColor: colors.background }]}
     >
-      <ResultBadge result={result} />
+      {isOwn ? <ResultBadge result={result} /> : <Ball size={28} />}
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={1}>
-          {match.opponent}
+          {title}
         </Text>
         <Text variant="secondary" color="textMuted" numberOfLines={1}>
           {[day, match.winner ? null : t('result.unfinished'), setScores]
             .filter(Boolean)
             .join(' · ')}
         </Text>
+        <UploadStatusBadge match={match} />
       </View>
       <Text variant="number" size={26} color={match.winner ? 'text' : 'textMuted'}>
         {setsScore}

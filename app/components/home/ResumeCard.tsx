@@ -6,6 +6,7 @@ import { deriveMatchState, getPoints, TEAMS } from '../../../models/scoring';
 import { ColorsContext, darkColors, radius, useColors } from '../../config/theme';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { Button, Overline, Text } from '../common';
+import { UploadStatusBadge } from '../matches/UploadStatusBadge';
 
 interface ResumeCardProps {
   match: MatchView;
@@ -17,6 +18,7 @@ export function ResumeCard({ match }: ResumeCardProps) {
   const colors = useColors();
   const { formatAge } = useFormatters();
   const { sets, currentSet } = deriveMatchState(match.log);
+  const isScoredElsewhere = match.status === 'live' && !match.isController;
   const teamNames = { A: match.teamAName, B: match.teamBName };
   const scoreLabel = `${match.teamAName} ${currentSet.pointsA}–${currentSet.pointsB} ${match.teamBName}`;
 
@@ -61,9 +63,10 @@ export function ResumeCard({ match }: ResumeCardProps) {
             </View>
           ))}
         </View>
+        <UploadStatusBadge match={match} />
         <Button
-          label={t(match.isController ? 'resume.action' : 'resume.follow')}
-          icon={match.isController ? 'play' : 'eye'}
+          label={t(isScoredElsewhere ? 'resume.follow' : 'resume.action')}
+          icon={isScoredElsewhere ? 'eye' : 'play'}
           variant="raised"
           isCompact
           onPress={() => navigation.navigate('LiveMatch', { matchId: match.id })}

@@ -6,13 +6,15 @@ import { Button, Screen } from '../../components/common';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { LatestMatches } from '../../components/home/LatestMatches';
 import { ResumeCard } from '../../components/home/ResumeCard';
+import { NextFixtureCard } from '../../components/leagues/NextFixtureCard';
 import { SyncBanner } from '../../components/matches/SyncBanner';
 import { WatchConflictBanner } from '../../components/native/WatchConflictBanner';
 import { FreeMatchesNotice } from '../../components/pass/FreeMatchesNotice';
+import { JoinedMatches } from '../../components/sharing/JoinedMatches';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useOpenNewMatch } from '../../hooks/logbook/useOpenNewMatch';
 import { useMatchActions } from '../../hooks/matches/useMatchActions';
 import { useOwnMatches } from '../../hooks/matches/useOwnMatches';
-import { usePassGate } from '../../hooks/pass/usePassGate';
 
 const LATEST_MATCH_COUNT = 5;
 
@@ -24,7 +26,7 @@ export function HomeScreen() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { isSignedIn } = useAccount();
-  const { requireMatchAllowance } = usePassGate();
+  const openNewMatch = useOpenNewMatch();
   const { refresh } = useMatchActions();
   const matches = useOwnMatches();
   const resumableMatches = matches.filter(isResumable);
@@ -42,12 +44,7 @@ export function HomeScreen() {
         <ResumeCard key={match.id} match={match} />
       ))}
       <View style={styles.actions}>
-        <Button
-          label={t('newMatch')}
-          icon="add"
-          onPress={() => requireMatchAllowance(() => navigation.navigate('NewMatch'))}
-          style={styles.mainAction}
-        />
+        <Button label={t('newMatch')} icon="add" onPress={openNewMatch} style={styles.mainAction} />
         <Button
           label={t('courts')}
           icon="map-outline"
@@ -56,6 +53,8 @@ export function HomeScreen() {
         />
       </View>
       <FreeMatchesNotice />
+      <NextFixtureCard />
+      <JoinedMatches />
       {(latestMatches.length > 0 || resumableMatches.length === 0) && (
         <LatestMatches matches={latestMatches} />
       )}

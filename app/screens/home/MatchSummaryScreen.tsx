@@ -6,6 +6,8 @@ import { LeadChart } from '../../components/home/LeadChart';
 import { ResultHero } from '../../components/home/ResultHero';
 import { SummaryActions } from '../../components/home/SummaryActions';
 import { TeamComparison } from '../../components/home/TeamComparison';
+import { LinkFixtureRow } from '../../components/leagues/LinkFixtureRow';
+import { MatchNotesAndPhotos } from '../../components/logbook/MatchNotesAndPhotos';
 import { MatchPlaceholder } from '../../components/matches/MatchPlaceholder';
 import { SyncBanner } from '../../components/matches/SyncBanner';
 import { useFormatters } from '../../hooks/common/useFormatters';
@@ -76,6 +78,8 @@ export function MatchSummaryScreen({ navigation, route }: ScreenProps<'MatchSumm
       <SetScoreChips sets={match.sets} />
       <LeadChart match={match} />
       <TeamComparison match={match} />
+      {isOwner && <MatchNotesAndPhotos matchId={matchId} />}
+      <LinkFixtureRow matchId={matchId} />
       <SummaryActions match={match} />
       <ActionSheet
         isVisible={isMenuOpen}

@@ -49,4 +49,9 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// The app reacts to real listeners and storage writes, which arrive outside any act() call.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterAll(closeTestBackends);
