@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import type { MatchView, Scorer } from '../../models/matches';
 import { MatchRuleError, type MatchCommandInput } from '../../models/scoring';
 import { createCommand } from '../../models/scoring/testing';
@@ -129,6 +130,11 @@ export class SimulatedPhone {
     } else if (!this.record && !this.isDeleted && message.type === 'snapshot') {
       this.record = createRecordFromDocument(message.match);
     }
+    const version = this.getMatchRecord()?.serverScore.version ?? Infinity;
+    assert.ok(
+      version >= (record?.serverScore.version ?? 0),
+      'a late message turned the score back',
+    );
   }
 
   private getMatchRecord(): MatchRecord | null {
