@@ -10,7 +10,8 @@ test.each([
   [new Date(2027, 0, 10, 23, 59), 'Yesterday'],
   [new Date(2027, 0, 9), 'Sat'],
   [new Date(2027, 0, 4), '4 Jan'],
-  [new Date(2026, 11, 19), '19 Dec 2026'],
+  [new Date(2026, 11, 19), '19 Dec'],
+  [new Date(2026, 2, 19), '19 Mar 2026'],
 ])('formats the day %s as %s', (date, expected) => {
   expect(english.formatDay(date.getTime(), NOW)).toBe(expected);
 });

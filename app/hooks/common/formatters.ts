@@ -1,11 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isSameYear } from 'date-fns/isSameYear';
 import type { TFunction } from 'i18next';
 
 const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DAYS_PER_WEEK = 7;
+const MAX_DAYS_WITHOUT_YEAR = 180;
 const NO_DATA = '–';
 
 /** Creates the number and date formatters of one locale. Times are epoch milliseconds. */
@@ -32,7 +32,7 @@ export function createFormatters(locale: string, t: TFunction) {
     return formatDate(time, {
       day: 'numeric',
       month: 'short',
-      year: isSameYear(time, now) ? undefined : 'numeric',
+      year: Math.abs(ageInDays) <= MAX_DAYS_WITHOUT_YEAR ? undefined : 'numeric',
     });
   }
 

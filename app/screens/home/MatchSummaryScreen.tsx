@@ -36,8 +36,8 @@ export function MatchSummaryScreen({ navigation, route }: ScreenProps<'MatchSumm
   const durationMs = (match.endedAt ?? Infinity) - match.startedAt;
   const subtitle = [
     formatDay(match.startedAt),
-    match.venueText,
     durationMs <= MAX_SHOWN_DURATION_MS && formatDuration(durationMs),
+    match.venueText,
   ];
   const openShareCard = (format: 'square' | 'story') =>
     navigation.navigate('ShareCard', { matchId, format });
