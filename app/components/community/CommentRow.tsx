@@ -44,7 +44,7 @@ export function CommentRow({ comment, matchOwnerId }: CommentRowProps) {
           <Text variant="secondaryStrong" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="secondary" color="textMuted">
+          <Text variant="secondary" color="textMuted" style={styles.age}>
             {formatAge(comment.createdAt)}
           </Text>
         </View>
@@ -102,4 +102,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   heading: { flexDirection: 'row', gap: 8 },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 });

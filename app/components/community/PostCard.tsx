@@ -5,11 +5,14 @@ import { isBeingPlayed, type Post } from '../../../models/community';
 import type { Visibility } from '../../../models/matches';
 import { sizes } from '../../config/theme';
 import { useFormatters } from '../../hooks/common/useFormatters';
-import { useMatch } from '../../hooks/matches/useMatch';
+import { useLivePost } from '../../hooks/community/useLivePost';
 import { Icon, Text, Touchable, type IconName } from '../common';
 import { PlayerAvatar } from './PlayerAvatar';
 import { PostReactions } from './PostReactions';
 import { PostScoreboard } from './PostScoreboard';
+
+/** A typical card's height, for its skeleton. */
+export const POST_CARD_HEIGHT = 220;
 
 const VISIBILITY_ICONS: Record<Visibility, IconName> = {
   private: 'lock-closed-outline',
@@ -27,20 +30,9 @@ export function PostCard(props: PostCardProps) {
   return props.post.status === 'live' ? <LivePostCard {...props} /> : <PostContent {...props} />;
 }
 
-/** Follows the match document, so that the score changes with every rally. */
 function LivePostCard({ post, onOpen }: PostCardProps) {
-  const { match, status } = useMatch(post.id);
-  if (status === 'unavailable') return null;
-  const currentPost = match
-    ? {
-        ...post,
-        status: match.status,
-        winner: match.winner,
-        sets: match.sets,
-        updatedAt: match.updatedAt,
-      }
-    : post;
-  return <PostContent post={currentPost} onOpen={onOpen} />;
+  const livePost = useLivePost(post);
+  return <PostContent post={livePost} onOpen={onOpen} />;
 }
 
 function PostContent({ post, onOpen }: PostCardProps) {

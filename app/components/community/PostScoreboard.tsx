@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   watermark: { position: 'absolute', top: -40, right: -36 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
-  chips: { justifyContent: 'flex-start' },
-  team: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  chips: { justifyContent: 'flex-start', marginLeft: -4, marginRight: -12 },
+  team: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 2 },
   teamMark: { width: 5, height: 26, borderRadius: radius.pill },
 });

@@ -8,6 +8,8 @@ import { Button, Icon, SectionHeader, Text, Touchable } from '../common';
 import { FollowButton } from './FollowButton';
 import { PlayerAvatar } from './PlayerAvatar';
 
+const LONG_NAME_LENGTH = 20;
+
 interface ProfileHeaderProps {
   profile: PlayerProfile;
   isOwn: boolean;
@@ -24,7 +26,7 @@ export function ProfileHeader({ profile, isOwn }: ProfileHeaderProps) {
         <View style={styles.fill}>
           <Text
             variant="title"
-            size={player.displayName.length > 20 ? 24 : undefined}
+            size={player.displayName.length > LONG_NAME_LENGTH ? 22 : undefined}
             role="heading"
             numberOfLines={3}
           >
@@ -101,7 +103,7 @@ function CountTile({ label, count, onPress }: CountTileProps) {
 
 const styles = StyleSheet.create({
   header: { gap: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingBottom: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingVertical: 8 },
   fill: { flex: 1 },
   tiles: { flexDirection: 'row', gap: 8 },
   tile: {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AccountGate } from '../../components/account/AccountGate';
-import { EmptyState, IconButton, Screen } from '../../components/common';
-import { PostList } from '../../components/community/PostList';
+import { IconButton, Screen } from '../../components/common';
+import { FeedList } from '../../components/community/FeedList';
 import { useAccount } from '../../hooks/account/useAccount';
 
 export function FeedScreen() {
@@ -19,16 +19,7 @@ export function FeedScreen() {
       }
     >
       <AccountGate message={t('feed.guest')}>
-        <PostList
-          emptyState={
-            <EmptyState
-              icon="people-outline"
-              title={t('feed.emptyTitle')}
-              message={t('feed.emptyMessage')}
-              action={{ label: t('search.title'), icon: 'search', onPress: openSearch }}
-            />
-          }
-        />
+        <FeedList onFindPlayers={openSearch} />
       </AccountGate>
     </Screen>
   );

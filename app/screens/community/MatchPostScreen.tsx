@@ -11,8 +11,8 @@ import {
 } from '../../components/common';
 import { CommentComposer } from '../../components/community/CommentComposer';
 import { CommentList } from '../../components/community/CommentList';
-import { PostCard } from '../../components/community/PostCard';
-import { POST_CARD_HEIGHT } from '../../components/community/PostList';
+import { POST_CARD_HEIGHT, PostCard } from '../../components/community/PostCard';
+
 import { PostStats } from '../../components/community/PostStats';
 import { ReportSheet } from '../../components/community/ReportSheet';
 import { MatchPhotos } from '../../components/logbook/MatchPhotos';

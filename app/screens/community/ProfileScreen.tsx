@@ -6,6 +6,7 @@ import { ProfileMenu } from '../../components/community/ProfileMenu';
 import { useUserId } from '../../hooks/account/useUserId';
 import { useIsBlocked } from '../../hooks/community/useBlockedIds';
 import { usePlayerProfile } from '../../hooks/community/usePlayerProfile';
+import { usePosts } from '../../hooks/community/usePosts';
 import type { ScreenProps } from '../../navigation/params';
 
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
@@ -14,6 +15,11 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
   const isOwn = useUserId() === userId;
   const isBlocked = useIsBlocked(userId);
   const query = usePlayerProfile(userId);
+  const postList = usePosts(userId);
+  const logbookAction = {
+    label: t('profile.openLogbook'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Logbook' }),
+  };
   const emptyKey = isOwn ? 'own' : isBlocked ? 'blocked' : 'other';
 
   const actions = isOwn ? (
@@ -32,16 +38,17 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
         {(profile) =>
           profile ? (
             <PostList
-              ownerId={userId}
+              {...postList}
               header={<ProfileHeader profile={profile} isOwn={isOwn} />}
               emptyState={
                 <EmptyState
                   icon={isBlocked ? 'ban-outline' : undefined}
                   title={t(`profile.empty.${emptyKey}.title`)}
                   message={t(`profile.empty.${emptyKey}.message`)}
+                  action={isOwn ? logbookAction : undefined}
                 />
               }
-              onRefresh={query.refetch}
+              onRefresh={() => Promise.all([query.refetch(), postList.query.refetch()])}
             />
           ) : (
             <EmptyState

@@ -4,6 +4,7 @@ import { getMatchReference, readMatch } from '../../../functions/src/matches/mat
 import { listPostsCallable } from '../../../models/community';
 import { createMatchScore } from '../../../models/matches';
 import { createLogAtScore } from '../../../models/scoring/testing';
+import { deleteMatchCallable } from '../../../models/sync';
 import { writeFollow, writeSharedMatch } from '../../support/community';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 import { createTestUser, type TestUser } from '../../support/users';
@@ -116,6 +117,16 @@ describe('a live match', () => {
     });
 
     expect(await findButton('Live · Set 1, Harbour VC 11, North Stars 8, Watch')).toBeOnTheScreen();
+  });
+
+  test('leaves the open feed when it is deleted', async () => {
+    const matchId = await writeSharedMatch(friend, { log: createLogAtScore(10, 8) });
+    await openFeedOfFollower();
+    await findButton(/^Live/);
+
+    await callFunction(friend.backend, deleteMatchCallable, { matchId });
+
+    expect(await screen.findByText('Your feed is quiet')).toBeOnTheScreen();
   });
 
   test('is no longer marked after two hours without a change', async () => {
