@@ -83,9 +83,13 @@ test('share', async ({ openPhone, capture, t }) => {
   await getControl(page, t('logbook:share.light'), 'radio').click();
   await capture(page, 'logbook-share-card-light');
   await getControl(page, t('logbook:share.story'), 'radio').click();
+  await getControl(page, t('logbook:share.dark'), 'radio').click();
+  await capture(page, 'logbook-share-story');
   await getControl(page, t('logbook:photos.position', { index: 2, total: 3 }), 'radio').click();
   await expect(getControl(page, t('logbook:share.action'))).toBeEnabled();
-  await capture(page, 'logbook-share-story');
+  await capture(page, 'logbook-share-story-photo');
+  await getControl(page, t('logbook:share.square'), 'radio').click();
+  await capture(page, 'logbook-share-card-photo');
 });
 
 test('long names and photo faults', async ({ openPhone, capture, t }) => {

@@ -1,48 +1,12 @@
-import { createStore } from 'zustand';
-
-import { ApiError } from '../../app/api/apiError';
-import type { CoreServices, DeviceStorage } from '../../app/services/core';
+import type { CoreServices } from '../../app/services/core';
 import type { LogbookServices } from '../../app/services/logbook';
 import type { PixelSize } from '../../app/services/logbook/imageSharing';
-import { createMediaStore } from '../../app/services/logbook/mediaStore';
-import type { PhotoFiles } from '../../app/services/logbook/photoFiles';
-import { buildJpegDataUri } from '../../models/logbook/photos';
 import { FakeViewfinder } from './logbookCamera';
-import SAMPLE_JPEGS from './logbookSamplePhotos.json';
+import { createMediaStandIns, SAMPLE_PHOTO_URIS } from './logbookMedia';
 
-// Files live as long as the storage does, so they survive a simulated restart.
-const filesByStorage = new WeakMap<DeviceStorage, Map<string, string>>();
-
-function createMemoryPhotoFiles(contents: Map<string, string>): PhotoFiles {
-  return {
-    write: (name, content) => void contents.set(name, content),
-    async read(name) {
-      const content = contents.get(name);
-      if (content === undefined) throw new Error(`read: no file with name=${name}`);
-      return content;
-    },
-    findUri(name) {
-      const content = contents.get(name);
-      return content === undefined ? null : buildJpegDataUri(content);
-    },
-    remove: (name) => void contents.delete(name),
-  };
-}
-
-/** The media store is the production one over in-memory files. `photoSettings` switches faults. */
-export function createLogbookStandIns({
-  backend,
-  storage,
-}: Pick<CoreServices, 'backend' | 'storage'>) {
-  const photoFileContents = filesByStorage.get(storage) ?? new Map<string, string>();
-  filesByStorage.set(storage, photoFileContents);
-  const mediaStore = createMediaStore(backend, createMemoryPhotoFiles(photoFileContents));
-  const photoSettings = createStore(() => ({
-    isCameraDenied: false,
-    isLibraryDenied: false,
-    isUploadFailing: false,
-    isInstagramInstalled: true,
-  }));
+export function createLogbookStandIns(core: CoreServices) {
+  const media = createMediaStandIns(core);
+  const getSettings = media.photoSettings.getState;
   const imageSharingCalls = {
     capturedSizes: [] as PixelSize[],
     sharedUris: [] as string[],
@@ -50,37 +14,22 @@ export function createLogbookStandIns({
   };
 
   const services = {
-    mediaStore: {
-      ...mediaStore,
-      async upload(photo, ownerId) {
-        if (photoSettings.getState().isUploadFailing) {
-          throw new ApiError('unknown', `upload: isUploadFailing is set, photo id=${photo.id}`);
-        }
-        await mediaStore.upload(photo, ownerId);
-      },
-    },
     photoCamera: {
-      isDenied: async () => photoSettings.getState().isCameraDenied,
-      requestPermission: async () => !photoSettings.getState().isCameraDenied,
+      isDenied: async () => getSettings().isCameraDenied,
+      requestPermission: async () => !getSettings().isCameraDenied,
       Viewfinder: FakeViewfinder,
     },
     photoLibrary: {
-      isDenied: async () => photoSettings.getState().isLibraryDenied,
-      pickPhotos: async (selectionLimit) =>
-        SAMPLE_JPEGS.slice(0, selectionLimit).map(buildJpegDataUri),
+      isDenied: async () => getSettings().isLibraryDenied,
+      pickPhotos: async (selectionLimit) => SAMPLE_PHOTO_URIS.slice(0, selectionLimit),
     },
     imageSharing: {
       captureView: async (_view, size) =>
         `file:///capture-${imageSharingCalls.capturedSizes.push(size)}.png`,
       shareImage: async (uri) => void imageSharingCalls.sharedUris.push(uri),
-      canPostStory: async () => photoSettings.getState().isInstagramInstalled,
+      canPostStory: async () => getSettings().isInstagramInstalled,
       postStory: async (uri) => void imageSharingCalls.storyUris.push(uri),
     },
-    async encodePhoto(uri) {
-      const image = SAMPLE_JPEGS.find((jpeg) => buildJpegDataUri(jpeg) === uri);
-      if (!image) throw new Error('encodePhoto: uri is not one of the sample photos');
-      return { image, thumbnail: image, width: 640, height: 480 };
-    },
-  } satisfies LogbookServices;
-  return { ...services, photoSettings, photoFileContents, imageSharingCalls };
+  } satisfies Partial<LogbookServices>;
+  return { ...media, ...services, imageSharingCalls };
 }

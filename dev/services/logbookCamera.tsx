@@ -2,10 +2,9 @@ import { useEffect, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import type { ViewfinderProps } from '../../app/services/logbook/photoCamera';
-import { buildJpegDataUri } from '../../models/logbook/photos';
-import SAMPLE_JPEGS from './logbookSamplePhotos.json';
+import { SAMPLE_PHOTO_URIS } from './logbookMedia';
 
-const [SAMPLE_URI = ''] = SAMPLE_JPEGS.map(buildJpegDataUri);
+const [SAMPLE_URI = ''] = SAMPLE_PHOTO_URIS;
 
 /** Shows a drawn sample photo, and returns it as the picture taken. */
 export function FakeViewfinder({ ref, onReady }: ViewfinderProps) {

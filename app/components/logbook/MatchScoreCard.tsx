@@ -41,7 +41,7 @@ export function MatchScoreCard({ match }: MatchScoreCardProps) {
               {t(`detail.format.${match.format}`)}
             </Text>
           </View>
-          <ScoreTable match={match} maxFontSizeMultiplier={1.3} />
+          <ScoreTable match={match} />
         </View>
         {result === 'unfinished' && match.canScore && (
           <Button label={t('detail.resume')} icon="play" onPress={resumeMatch} />

@@ -67,7 +67,7 @@ function FullPhoto({ photo }: { photo: MatchPhoto }) {
     uri && (
       <Image
         source={{ uri }}
-        alt=""
+        accessibilityLabel=""
         contentFit="contain"
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}

@@ -24,7 +24,7 @@ export function PhotoThumbnail({ photo, size }: PhotoThumbnailProps) {
       {uri ? (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           contentFit="cover"
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

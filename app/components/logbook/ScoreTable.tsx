@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MatchView } from '../../../models/matches';
 import { deriveMatchState, getPoints, getSetWinner, TEAMS } from '../../../models/scoring';
@@ -6,44 +6,60 @@ import { radius, useColors } from '../../config/theme';
 import { Text } from '../common';
 
 const MARK_COLORS = { A: 'teamA', B: 'teamBText' } as const;
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
+
+// Estimates in points, which decide whether a name fits beside its sets.
+const SET_COLUMN_WIDTH = 32;
+const CHARACTER_WIDTH = 9;
+const MARGINS_AND_TOTAL_WIDTH = 110;
 
 interface ScoreTableProps {
   match: Pick<MatchView, 'log' | 'teamAName' | 'teamBName'>;
-  maxFontSizeMultiplier: number;
 }
 
 /** One row per team: its name, its points in each set, and the sets it won. */
-export function ScoreTable({ match, maxFontSizeMultiplier }: ScoreTableProps) {
+export function ScoreTable({ match }: ScoreTableProps) {
   const colors = useColors();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const { sets, setsWon, winner } = deriveMatchState(match.log);
   const names = { A: match.teamAName, B: match.teamBName };
-  const textProps = { maxFontSizeMultiplier };
+  const nameWidth = Math.max(names.A.length, names.B.length) * CHARACTER_WIDTH * fontScale;
+  const fitsOneLine =
+    nameWidth + sets.length * SET_COLUMN_WIDTH + MARGINS_AND_TOTAL_WIDTH <= windowWidth;
 
   return (
-    <View style={styles.table}>
+    <View style={fitsOneLine ? styles.table : styles.stackedTable}>
       {TEAMS.map((team) => (
         <View key={team} style={styles.row}>
           <View style={[styles.mark, { backgroundColor: colors[MARK_COLORS[team]] }]} />
-          <Text {...textProps} variant="bodyStrong" size={17} numberOfLines={2} style={styles.name}>
-            {names[team]}
-          </Text>
-          {sets.map((set) => (
+          <View style={[styles.fill, fitsOneLine && styles.row]}>
             <Text
-              {...textProps}
-              key={set.index}
-              variant="number"
-              size={18}
-              align="center"
-              color={getSetWinner(set) === team ? 'text' : 'textMuted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.points}
+              {...TEXT_PROPS}
+              variant="bodyStrong"
+              size={17}
+              numberOfLines={2}
+              style={fitsOneLine && styles.fill}
             >
-              {getPoints(set, team)}
+              {names[team]}
             </Text>
-          ))}
+            <View style={styles.row}>
+              {sets.map((set) => (
+                <Text
+                  {...TEXT_PROPS}
+                  key={set.index}
+                  variant="number"
+                  size={20}
+                  align={fitsOneLine ? 'center' : 'left'}
+                  color={getSetWinner(set) === team ? 'text' : 'textMuted'}
+                  style={styles.points}
+                >
+                  {getPoints(set, team)}
+                </Text>
+              ))}
+            </View>
+          </View>
           <Text
-            {...textProps}
+            {...TEXT_PROPS}
             variant="number"
             size={38}
             align="right"
@@ -60,9 +76,16 @@ export function ScoreTable({ match, maxFontSizeMultiplier }: ScoreTableProps) {
 
 const styles = StyleSheet.create({
   table: { gap: 4 },
+  stackedTable: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  mark: { width: 4, height: 28, marginRight: 8, borderRadius: radius.pill },
-  name: { flex: 1, marginRight: 4 },
-  points: { width: 25 },
+  fill: { flex: 1 },
+  mark: {
+    alignSelf: 'stretch',
+    width: 4,
+    marginVertical: 6,
+    marginRight: 8,
+    borderRadius: radius.pill,
+  },
+  points: { minWidth: SET_COLUMN_WIDTH },
   setsWon: { minWidth: 28 },
 });

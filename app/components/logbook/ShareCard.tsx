@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { ColorsContext, darkColors, lightColors } from '../../config/theme';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { Ball, Overline, Text } from '../common';
 import { ShareCardLeads } from './ShareCardLeads';
+import { ShareCardPhoto } from './ShareCardPhoto';
 import { ShareCardResult } from './ShareCardResult';
 import { ShareCardStats } from './ShareCardStats';
 
@@ -15,8 +15,16 @@ const SIDE_PADDING = 22;
 
 // In points. A story's padding clears the controls that Instagram draws over its top and bottom.
 export const SHARE_CARD_LAYOUTS = {
-  square: { width: 360, height: 360, paddingVertical: 20, rowHeight: 62, barsHeight: 70 },
-  story: { width: 360, height: 640, paddingVertical: 76, rowHeight: 86, barsHeight: 92 },
+  square: {
+    frame: { width: 360, height: 360, paddingVertical: 20 },
+    plain: { rowHeight: 62, barsHeight: 70 },
+    overPhoto: { rowHeight: 36, barsHeight: 32 },
+  },
+  story: {
+    frame: { width: 360, height: 640, paddingVertical: 76 },
+    plain: { rowHeight: 86, barsHeight: 92 },
+    overPhoto: { rowHeight: 56, barsHeight: 56 },
+  },
 };
 
 export type ShareCardFormat = keyof typeof SHARE_CARD_LAYOUTS;
@@ -42,7 +50,8 @@ export function ShareCard({
   const { t } = useTranslation('logbook');
   const { formatDate } = useFormatters();
   const colors = isLight ? lightColors : darkColors;
-  const { width, height, paddingVertical, rowHeight, barsHeight } = SHARE_CARD_LAYOUTS[format];
+  const { frame, plain, overPhoto } = SHARE_CARD_LAYOUTS[format];
+  const { rowHeight, barsHeight } = photoUri ? overPhoto : plain;
   const date = formatDate(match.startedAt, { day: 'numeric', month: 'long', year: 'numeric' });
 
   return (
@@ -50,26 +59,22 @@ export function ShareCard({
       <View
         ref={ref}
         collapsable={false}
-        style={[
-          styles.card,
-          { width, height, paddingVertical, backgroundColor: colors.background },
-        ]}
+        style={[styles.card, frame, { backgroundColor: colors.background }]}
       >
         {photoUri ? (
-          <Image
-            source={{ uri: photoUri }}
-            alt=""
-            contentFit="cover"
-            cachePolicy="memory"
+          <ShareCardPhoto
+            key={photoUri}
+            uri={photoUri}
+            width={frame.width}
+            height={frame.height}
             onDisplay={onPhotoDisplay}
-            style={styles.photo}
           />
         ) : (
           <View style={styles.watermark}>
             <Ball size={380} color="surface" seamColor="background" seamWidth={2} />
           </View>
         )}
-        <View style={styles.heading}>
+        <View style={[styles.heading, photoUri !== undefined && styles.headingOverPhoto]}>
           <View style={styles.headingTexts}>
             <Overline size={13} allowFontScaling={false}>
               {t(`detail.status.${match.status}`)}
@@ -85,26 +90,33 @@ export function ShareCard({
         </View>
         <ShareCardResult match={match} rowHeight={rowHeight} />
         <View style={styles.leads}>
-          <Overline color="textMuted" size={10} allowFontScaling={false}>
-            {t('share.lead')}
-          </Overline>
+          {!photoUri && (
+            <Overline color="textMuted" size={10} allowFontScaling={false}>
+              {t('share.lead')}
+            </Overline>
+          )}
           <ShareCardLeads
             log={match.log}
-            width={width - 2 * SIDE_PADDING}
+            width={frame.width - 2 * SIDE_PADDING}
             barsHeight={barsHeight}
           />
         </View>
-        {format === 'story' && <ShareCardStats log={match.log} />}
+        {format === 'story' && !photoUri && <ShareCardStats log={match.log} />}
       </View>
     </ColorsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-between', overflow: 'hidden', paddingHorizontal: SIDE_PADDING },
-  photo: { ...StyleSheet.absoluteFill, opacity: 0.36 },
+  card: {
+    justifyContent: 'space-between',
+    gap: 10,
+    overflow: 'hidden',
+    paddingHorizontal: SIDE_PADDING,
+  },
   watermark: { position: 'absolute', top: -150, right: -130 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  headingOverPhoto: { marginBottom: 'auto' },
   headingTexts: { flex: 1, gap: 2 },
   leads: { gap: 6 },
 });

@@ -21,7 +21,8 @@ export function ShareCardResult({ match, rowHeight }: ShareCardResultProps) {
   const colors = useColors();
   const { setsWon, winner } = deriveMatchState(match.log);
   const names = { A: match.teamAName, B: match.teamBName };
-  const nameSize = Math.max(names.A.length, names.B.length) > MAX_LARGE_NAME_LENGTH ? 21 : 32;
+  const hasLongName = Math.max(names.A.length, names.B.length) > MAX_LARGE_NAME_LENGTH;
+  const nameSize = hasLongName ? Math.min(21, rowHeight * 0.38) : Math.min(32, rowHeight * 0.6);
 
   return (
     <View style={styles.bands}>
@@ -42,7 +43,7 @@ export function ShareCardResult({ match, rowHeight }: ShareCardResultProps) {
             >
               {names[team]}
             </Text>
-            {winner === team && <Icon name="trophy" size={22} color={foreground} />}
+            {winner === team && <Icon name="trophy" size={nameSize * 0.7} color={foreground} />}
             <Text
               variant="number"
               size={rowHeight * 0.8}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, ListGroup, ListRow, Screen } from '../../components/common';
+import { LinkFixtureRow } from '../../components/leagues/LinkFixtureRow';
 import { MatchDetailRows } from '../../components/logbook/MatchDetailRows';
 import { MatchPhotos } from '../../components/logbook/MatchPhotos';
 import { MatchScoreCard } from '../../components/logbook/MatchScoreCard';
@@ -81,6 +82,7 @@ export function MatchDetailScreen({ navigation, route }: ScreenProps<'MatchDetai
             <NoteRow match={match} field="notes" />
           </ListGroup>
           <MatchDetailRows match={match} />
+          <LinkFixtureRow matchId={matchId} />
           <ListGroup>
             {match.isUploaded && match.visibility !== 'private' && (
               <ListRow

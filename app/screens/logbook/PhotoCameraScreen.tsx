@@ -109,7 +109,7 @@ export function PhotoCameraScreen({ navigation, route }: ScreenProps<'PhotoCamer
         {photoUri && (
           <Image
             source={{ uri: photoUri }}
-            alt={t('share.preview')}
+            accessibilityLabel={t('share.preview')}
             contentFit="contain"
             cachePolicy="none"
             style={styles.preview}

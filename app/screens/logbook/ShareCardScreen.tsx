@@ -49,7 +49,7 @@ function ShareCardEditor({ match, initialFormat }: ShareCardEditorProps) {
   const photoUrl = usePhotoUrl(hasPhoto ? background : null);
 
   const cardRef = useRef<View>(null);
-  const layout = SHARE_CARD_LAYOUTS[format];
+  const layout = SHARE_CARD_LAYOUTS[format].frame;
   const pixelSize = {
     width: layout.width * PIXELS_PER_POINT,
     height: layout.height * PIXELS_PER_POINT,

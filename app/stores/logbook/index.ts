@@ -1,10 +1,13 @@
 import type { Services } from '../../services';
-import type { BaseStores } from '../baseStores';
+import type { AccountStores } from '../account';
+import type { MatchesStores } from '../matches';
 import { exportPhotos } from './exportPhotos';
 import { createPhotoQueue, type PhotoQueueSource } from './photoQueue';
-import { createPhotoStore, type PhotoStore } from './photoStore';
+import { createPhotoStore, type PhotoServices, type PhotoStore } from './photoStore';
 
-function createQueueSource({ account, matches }: BaseStores): PhotoQueueSource {
+type SourceStores = AccountStores & MatchesStores;
+
+function createQueueSource({ account, matches }: SourceStores): PhotoQueueSource {
   return {
     getUserId: () => account.getState().userId,
     isMatchUploaded: (matchId) => matches.getState().matches.get(matchId)?.isUploaded ?? false,
@@ -16,7 +19,7 @@ function createQueueSource({ account, matches }: BaseStores): PhotoQueueSource {
 }
 
 /** A photo follows its match: it is deleted with it, and adopted with it when a guest signs in. */
-function followMatches(photos: PhotoStore, { account, matches }: BaseStores): void {
+function followMatches(photos: PhotoStore, { account, matches }: SourceStores): void {
   const { dropRecords, adoptGuestPhotos } = photos.getState();
   const reportFault = () => photos.setState({ hasStorageFault: true });
 
@@ -28,7 +31,10 @@ function followMatches(photos: PhotoStore, { account, matches }: BaseStores): vo
   });
 }
 
-export function createLogbookStores(services: Services, stores: BaseStores) {
+export function createLogbookStores(
+  services: PhotoServices & Pick<Services, 'network'>,
+  stores: SourceStores,
+) {
   const photos = createPhotoStore(services);
   const { dropRecords } = photos.getState();
   followMatches(photos, stores);
