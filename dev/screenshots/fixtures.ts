@@ -51,6 +51,7 @@ export const test = base.extend<ScreenshotFixtures>({
       await page.emulateMedia({ colorScheme: 'dark' });
       await saveScreenshot(page, `.screenshots/en-dark/${name}.png`);
       await page.emulateMedia({ colorScheme: 'light' });
+      await page.waitForTimeout(SETTLE_MS);
     });
   },
 });
