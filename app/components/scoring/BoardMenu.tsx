@@ -13,7 +13,8 @@ interface BoardMenuProps {
 export function BoardMenu({ board, isLandscape }: BoardMenuProps) {
   const { t } = useTranslation('scoring');
   const { isVoiceEnabled, setVoiceEnabled } = useVoiceSetting();
-  const { canShare, openShare, pauseMatch, endMatch, closeBoard } = useScoreboardNavigation(board);
+  const { canShare, hasJoined, openShare, pauseMatch, endMatch, closeBoard } =
+    useScoreboardNavigation(board);
   const { state, sides, isScorer, canPlay, sheet, openSheet, closeSheet, swapSides } = board;
   const isSetInPlay = canPlay && !state.isSetBreak;
   const hasToolbar = isSetInPlay && !isLandscape;
@@ -72,6 +73,11 @@ export function BoardMenu({ board, isLandscape }: BoardMenuProps) {
           },
         !hasToolbar &&
           canPlay && { icon: 'pause-outline', label: t('board.pause'), onPress: pauseMatch },
+        hasJoined && {
+          icon: 'people-circle-outline',
+          label: t('menu.participants'),
+          onPress: openShare,
+        },
         isLandscape && { icon: 'chevron-down', label: t('board.close'), onPress: closeBoard },
         isScorer &&
           (state.status === 'live' || state.status === 'paused') && {

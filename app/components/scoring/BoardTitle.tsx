@@ -66,7 +66,7 @@ export function BoardTitle({ board, isStacked }: BoardTitleProps) {
           )}
         </Text>
       )}
-      {!isStacked && <SyncStatusLine match={match} />}
+      <SyncStatusLine match={match} />
     </View>
   );
 }

@@ -77,7 +77,7 @@ export function LandscapeBoard({ board }: LandscapeBoardProps) {
 const styles = StyleSheet.create({
   board: { flex: 1, gap: 8, padding: 12 },
   columns: { flex: 1, flexDirection: 'row', gap: 12 },
-  controls: { width: 136, gap: 8 },
+  controls: { width: 148, gap: 8 },
   status: { flexGrow: 1, gap: 8 },
   chips: { flexGrow: 2, alignContent: 'flex-start' },
   buttons: { flexDirection: 'row', gap: 8 },

@@ -8,6 +8,7 @@ import { MAX_NAME_LENGTH } from '../../../models/text';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import type { TeamNames } from '../../hooks/scoring/teamNames';
 import { FormField } from '../common';
+import { VenueField } from '../courts/VenueField';
 import { LineupFields } from './LineupFields';
 import { OptionalSection } from './OptionalSection';
 
@@ -50,6 +51,12 @@ export function NewMatchOptions({ control, names }: NewMatchOptionsProps) {
         summary={venue.value.text.trim() || t('newMatch.detailsHint')}
         hasError={Boolean(errors.venue ?? errors.goals ?? errors.opponent)}
       >
+        <VenueField
+          value={venue.value}
+          onChange={venue.onChange}
+          onBlur={venue.onBlur}
+          error={errors.venue && nameTooLong}
+        />
         <FormField
           control={control}
           name="goals"

@@ -10,13 +10,13 @@ import type { ColorName } from '../../config/theme';
 import { Text } from '../common';
 
 // Proportions of Barlow Condensed Bold, relative to the font size.
-const DIGIT_WIDTH = 0.55;
+const DIGIT_WIDTH = 0.58;
 const DIGIT_HEIGHT = 0.72;
 const LINE_HEIGHT = 1.22;
 const MIN_FONT_SIZE = 40;
 
 interface ScoreDigitsProps {
-  points: number;
+  value: number;
   color: ColorName;
   panelSize: { width: number; height: number };
   /** The height that the panel's name and serve pill take together. */
@@ -24,18 +24,18 @@ interface ScoreDigitsProps {
 }
 
 /** The score, as large as its panel allows. It pulses when it changes. */
-export function ScoreDigits({ points, color, panelSize, reservedHeight }: ScoreDigitsProps) {
+export function ScoreDigits({ value, color, panelSize, reservedHeight }: ScoreDigitsProps) {
   const scale = useSharedValue(1);
-  const shownPoints = useRef(points);
+  const shownValue = useRef(value);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    if (shownPoints.current === points) return;
-    shownPoints.current = points;
+    if (shownValue.current === value) return;
+    shownValue.current = value;
     scale.set(withSequence(withTiming(1.1, { duration: 70 }), withTiming(1, { duration: 150 })));
-  }, [points, scale]);
+  }, [value, scale]);
 
-  const digitCount = Math.max(2, String(points).length);
+  const digitCount = Math.max(2, String(value).length);
   const fittingSize = Math.min(
     panelSize.width / (digitCount * DIGIT_WIDTH),
     (panelSize.height - reservedHeight) / DIGIT_HEIGHT,
@@ -50,7 +50,7 @@ export function ScoreDigits({ points, color, panelSize, reservedHeight }: ScoreD
         color={color}
         allowFontScaling={false}
       >
-        {points}
+        {value}
       </Text>
     </Animated.View>
   );

@@ -5,19 +5,22 @@ import { getPoints, getSetsToWin, type Team } from '../../../models/scoring';
 import { radius, useColors } from '../../config/theme';
 import type { Scoreboard } from '../../hooks/scoring/useScoreboard';
 import { Ball, Icon, Text } from '../common';
+import { getNameLayout } from './nameLayout';
 import { ScoreDigits } from './ScoreDigits';
 import { TEAM_COLORS } from './teamColors';
 
 const COMPACT_HEIGHT = 260;
-/** The average width of a character of the team name. */
-const NAME_CHARACTER_WIDTH = 10.5;
+const PANEL_PADDING = 8;
 
 interface ScorePanelProps {
   board: Scoreboard;
   team: Team;
 }
 
-/** One team's score. For the scorer, the whole panel is the button that adds a point. */
+/**
+ * One team's points, or its sets once the match is over. For the scorer, the whole panel is the
+ * button that adds a point.
+ */
 export function ScorePanel({
   board: { match, state, names, canPlay, sendCommand },
   team,
@@ -28,11 +31,7 @@ export function ScorePanel({
   const { fill, onFill } = TEAM_COLORS[team];
   const points = getPoints(state.currentSet, team);
   const isCompact = size.height < COMPACT_HEIGHT;
-  // Both panels get the same number of lines, which keeps their set markers level.
-  const hasLongName =
-    Math.max(names.A.length, names.B.length) * NAME_CHARACTER_WIDTH > size.width - 16;
-  const nameLineCount = hasLongName && !isCompact ? 2 : 1;
-  const nameSize = isCompact || hasLongName ? 20 : 26;
+  const nameLayout = getNameLayout(names, size.width - 2 * PANEL_PADDING, isCompact);
 
   function getPillText(): string | null {
     if (state.winner === team) return t('board.winner');
@@ -44,7 +43,7 @@ export function ScorePanel({
 
   const pillText = getPillText();
   const description = [
-    t('board.points', { count: points }),
+    state.winner === null && t('board.points', { count: points }),
     t('board.setsWon', { count: state.setsWon[team] }),
     pillText,
   ]
@@ -60,19 +59,19 @@ export function ScorePanel({
   const content = (
     <>
       <ScoreDigits
-        points={points}
+        value={state.winner ? state.setsWon[team] : points}
         color={onFill}
         panelSize={size}
         reservedHeight={isCompact ? 112 : 176}
       />
       <View style={styles.heading}>
-        <View style={[styles.name, { minHeight: nameLineCount * nameSize * 1.2 }]}>
+        <View style={[styles.name, { minHeight: nameLayout.height }]}>
           <Text
             variant="heading"
-            size={nameSize}
+            size={nameLayout.fontSize}
             color={onFill}
             align="center"
-            numberOfLines={nameLineCount}
+            numberOfLines={nameLayout.lineCount}
             maxFontSizeMultiplier={1.15}
           >
             {names[team]}
@@ -147,7 +146,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: 8,
+    paddingHorizontal: PANEL_PADDING,
     paddingVertical: 14,
     borderRadius: radius.large,
     overflow: 'hidden',

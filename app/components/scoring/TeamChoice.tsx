@@ -5,6 +5,8 @@ import type { TeamNames } from '../../hooks/scoring/teamNames';
 import { Icon, Text, Touchable } from '../common';
 import { TEAM_COLORS } from './teamColors';
 
+const LONG_NAME_LENGTH = 16;
+
 interface TeamChoiceProps {
   label: string;
   names: TeamNames;
@@ -22,6 +24,7 @@ export function TeamChoice({
   background = 'surface',
 }: TeamChoiceProps) {
   const colors = useColors();
+  const hasLongName = Math.max(names.A.length, names.B.length) > LONG_NAME_LENGTH;
   return (
     <View style={styles.field}>
       <Text variant="secondaryStrong" color="textMuted">
@@ -43,6 +46,7 @@ export function TeamChoice({
               {isSelected && <Icon name="checkmark-circle" size={20} color={onFill} />}
               <Text
                 variant="bodyStrong"
+                size={hasLongName ? 14 : 16}
                 color={isSelected ? onFill : 'text'}
                 align="center"
                 numberOfLines={2}
@@ -72,5 +76,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: radius.medium,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -43,7 +43,9 @@ export function useScoreboard(match: MatchView) {
   function sendCommand(input: MatchCommandInput): boolean {
     try {
       applyCommand(match.id, input);
-      haptics.playTick();
+      const winsSet = input.type === 'addRally' && input.winner === state.pointToWin?.team;
+      if (winsSet) haptics.playSuccess();
+      else haptics.playTick();
       return true;
     } catch (error) {
       haptics.playWarning();

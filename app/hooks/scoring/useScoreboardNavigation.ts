@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../account/useAccount';
 import { useConfirm } from '../common/useConfirm';
 import type { Scoreboard } from './useScoreboard';
 
@@ -7,6 +8,7 @@ import type { Scoreboard } from './useScoreboard';
 export function useScoreboardNavigation({ match, sendCommand }: Scoreboard) {
   const { t } = useTranslation('scoring');
   const navigation = useNavigation();
+  const { userId } = useAccount();
   const confirm = useConfirm();
   const params = { matchId: match.id };
 
@@ -31,6 +33,7 @@ export function useScoreboardNavigation({ match, sendCommand }: Scoreboard) {
     endMatch,
     pauseMatch,
     canShare: match.role === 'owner',
+    hasJoined: userId !== null && match.participantIds.includes(userId),
     openShare: () => navigation.navigate('ShareLive', params),
     openSummary: () => navigation.navigate('MatchSummary', params),
     closeBoard: () => navigation.goBack(),

@@ -1,8 +1,9 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { getDecidingSetIndex, matchFormatSchema, TEAMS } from '../../../models/scoring';
+import { matchFormatSchema, TEAMS } from '../../../models/scoring';
 import { Button, Chip, Screen, SegmentedControl, Text } from '../../components/common';
+import { FixtureField } from '../../components/leagues/FixtureField';
 import { FreeMatchesNotice } from '../../components/pass/FreeMatchesNotice';
 import { NewMatchOptions } from '../../components/scoring/NewMatchOptions';
 import { TeamChoice } from '../../components/scoring/TeamChoice';
@@ -65,6 +66,8 @@ export function NewMatchScreen({ route: { params } }: ScreenProps<'NewMatch'>) {
         )}
       </View>
 
+      <FixtureField value={fixture?.link ?? null} onChange={setFixture} />
+
       <View style={styles.field}>
         <Text variant="secondaryStrong" color="textMuted">
           {t('newMatch.format')}
@@ -85,7 +88,7 @@ export function NewMatchScreen({ route: { params } }: ScreenProps<'NewMatch'>) {
           />
         )}
         <Text variant="secondary" color="textMuted">
-          {t('newMatch.formatHint', { set: getDecidingSetIndex(format.value) })}
+          {t('newMatch.formatHint')}
         </Text>
       </View>
 
