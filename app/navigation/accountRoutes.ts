@@ -20,7 +20,6 @@ export const ONBOARDING_ROUTES: Route[] = [
 ];
 
 export const ACCOUNT_ROUTES: Route[] = [
-  ...ONBOARDING_ROUTES,
   { name: 'SignIn', component: SignInScreen, presentation: 'sheet', statuses: ['guest'] },
   {
     name: 'EmailSignIn',

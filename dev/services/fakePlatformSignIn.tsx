@@ -4,21 +4,10 @@ import type {
   PlatformSignIn,
   PlatformSignInButtonProps,
 } from '../../app/services/account/platformSignIn';
+import { createFakeCredential } from './fakeCredential';
 
 function FakeAppleButton({ label, onPress }: PlatformSignInButtonProps) {
   return <Button variant="inverse" icon="logo-apple" label={label} onPress={onPress} />;
-}
-
-/** Returns an unsigned JSON ID token, which only the Auth emulator accepts. */
-export function createFakeCredential(
-  provider: PlatformCredential['provider'],
-  email: string,
-): PlatformCredential {
-  return {
-    provider,
-    idToken: JSON.stringify({ sub: email, email, email_verified: true }),
-    rawNonce: 'fake-nonce',
-  };
 }
 
 /** Answers with `responses`, in which null stands for a cancelled request. */

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.011 },
+  input: { opacity: 0.011, color: 'transparent' },
 });

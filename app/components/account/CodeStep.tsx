@@ -17,7 +17,7 @@ interface CodeStepProps {
 export function CodeStep({ email, linkCode, isRequestedHere, onChangeEmail }: CodeStepProps) {
   const { t } = useTranslation('account');
   const [code, setCode] = useState(linkCode ?? '');
-  const { signIn, reset, isSigningIn, error } = useCodeSignIn(email);
+  const { signIn, reset, isSigningIn, error } = useCodeSignIn(email, () => setCode(''));
   const resend = useSendSignInCode();
 
   // Any other link needs a tap, or a stranger's link would move a guest's matches to their account.

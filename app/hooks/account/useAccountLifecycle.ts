@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 import { updateLocale } from '../../api/account/accountDocuments';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
@@ -16,6 +17,12 @@ export function useAccountLifecycle(): void {
   const { language } = useLanguage();
   const { showError } = useToast();
   const queryClient = useQueryClient();
+  const backgroundError = useStore(account, (state) => state.backgroundError);
+  const reportError = useEffectEvent(showError);
+
+  useEffect(() => {
+    if (backgroundError) reportError(backgroundError);
+  }, [backgroundError]);
 
   // A guest's screens stay under the username step, so that they continue where they were.
   useEffect(() => {
@@ -26,9 +33,8 @@ export function useAccountLifecycle(): void {
     () =>
       account.subscribe((state, previous) => {
         if (previous.userId && state.userId !== previous.userId) queryClient.clear();
-        if (state.backgroundError !== previous.backgroundError) showError(state.backgroundError);
       }),
-    [account, queryClient, showError],
+    [account, queryClient],
   );
 
   useEffect(() => {
@@ -37,6 +43,10 @@ export function useAccountLifecycle(): void {
   }, [deviceData, fileExporter]);
 
   useEffect(() => {
-    if (userId) updateLocale(backend, userId, language).catch(showError);
-  }, [backend, userId, language, showError]);
+    if (!userId) return;
+    updateLocale(backend, userId, language).catch((error: unknown) => {
+      // The write is refused when the stored session turns out to have ended.
+      if (account.getState().userId === userId) reportError(error);
+    });
+  }, [account, backend, userId, language]);
 }

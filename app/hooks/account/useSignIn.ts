@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { sendSignInCodeCallable } from '../../../models/account';
 import { signInWithCode, signInWithPlatform } from '../../api/account/authentication';
+import { getErrorReason } from '../../api/apiError';
 import { callFunction } from '../../api/callFunction';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
@@ -32,11 +33,14 @@ export function useSendSignInCode() {
   });
 }
 
-export function useCodeSignIn(email: string) {
+export function useCodeSignIn(email: string, onCodeRefused: () => void) {
   const { backend } = useServices();
   const isProfileLoading = useIsProfileLoading();
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (code: string) => signInWithCode(backend, { email, code }),
+    onError(cause) {
+      if (getErrorReason(cause).startsWith('sign-in-code-')) onCodeRefused();
+    },
   });
   return { signIn: mutate, reset, isSigningIn: isPending || isProfileLoading, error };
 }

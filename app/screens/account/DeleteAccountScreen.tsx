@@ -41,6 +41,9 @@ export function DeleteAccountScreen() {
           { icon: 'trophy-outline', title: t('deletion.leagues') },
         ]}
       />
+      <Text variant="secondary" color="textMuted">
+        {t('deletion.remains')}
+      </Text>
       {isActive && (
         <Banner
           tone="accent"

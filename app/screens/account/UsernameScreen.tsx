@@ -60,7 +60,7 @@ export function UsernameScreen() {
         <Text variant="title" role="heading" align="center">
           {t('username.title')}
         </Text>
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align="center" style={styles.message}>
           {t('username.message')}
         </Text>
       </View>
@@ -100,4 +100,7 @@ export function UsernameScreen() {
   );
 }
 
-const styles = StyleSheet.create({ intro: { alignItems: 'center', gap: 8, paddingTop: 24 } });
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center', gap: 8, paddingTop: 24 },
+  message: { maxWidth: 250 },
+});

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   content: { gap: 8, paddingTop: 8, paddingBottom: 16 },
   language: { alignSelf: 'flex-end' },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4, paddingBottom: 8 },
-  tagline: { maxWidth: 290, lineHeight: 24 },
+  tagline: { maxWidth: 270, lineHeight: 24 },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FREE_MATCH_LIMIT, type PassProduct } from '../../../models/pass';
-import { Banner, Button, Screen, Skeleton, Text } from '../../components/common';
+import { Button, EmptyState, Screen, Skeleton, Text } from '../../components/common';
 import { BillingNotice } from '../../components/pass/BillingNotice';
 import { OfferList } from '../../components/pass/OfferList';
 import { PassHero } from '../../components/pass/PassHero';
@@ -28,7 +28,7 @@ export function PaywallScreen() {
   usePaywallExit();
 
   function renderOffers() {
-    if (offer)
+    if (offer) {
       return (
         <OfferList
           offers={offers}
@@ -37,18 +37,19 @@ export function PaywallScreen() {
           onSelect={setSelectedProduct}
         />
       );
+    }
     if (isFetching) return <Skeleton rowCount={3} cardHeight={62} />;
-    if (isError)
+    if (isError) {
       return (
-        <Banner
-          tone="danger"
+        <EmptyState
           icon="cloud-offline-outline"
           title={t('offersFailed')}
-          action={{ label: t('common:retry'), onPress: refetch }}
+          action={{ label: t('common:retry'), icon: 'refresh', onPress: refetch }}
         />
       );
+    }
     return (
-      <Banner
+      <EmptyState
         icon="storefront-outline"
         title={t('unavailable.title')}
         message={t('unavailable.message')}
@@ -57,7 +58,15 @@ export function PaywallScreen() {
   }
 
   function renderFooter() {
-    if (!isSignedIn) return <Button label={t('signInFirst')} onPress={openSignIn} />;
+    if (!isSignedIn) {
+      return (
+        <Button
+          variant={offer ? 'primary' : 'secondary'}
+          label={offer ? t('signInFirst') : t('account:signIn.action')}
+          onPress={openSignIn}
+        />
+      );
+    }
     if (!offer) return null;
     return (
       <>
@@ -117,5 +126,11 @@ export function PaywallScreen() {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -8 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 24,
+    marginTop: -8,
+  },
 });

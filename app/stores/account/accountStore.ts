@@ -38,6 +38,7 @@ export function createAccountStore(
   return createStore<AccountState>((set, get) => {
     const sessionStore = createSessionStore(storage);
     const getSession = () => sessionStore.getState().value;
+    let isDeletionInFlight = false;
     let stopWatchingDocuments: (() => void) | undefined;
 
     function reportError(backgroundError: unknown): void {
@@ -62,7 +63,11 @@ export function createAccountStore(
     async function handleDocuments(authUser: AuthUser, documents: AccountDocuments): Promise<void> {
       const isProfileDeleted = documents.profile === null && get().userId === authUser.id;
       if (!isProfileDeleted) {
-        const saving = updateSession(applyAccountDocuments(getSession(), authUser, documents));
+        const saving = updateSession({
+          ...applyAccountDocuments(getSession(), authUser, documents),
+          // A profile that outlives its deletion request means that the request failed.
+          ...(!isDeletionInFlight && { deletingUserId: null }),
+        });
         set({ isProfileLoading: false });
         return saving;
       }
@@ -128,13 +133,18 @@ export function createAccountStore(
       },
 
       async deleteAccount(appleAuthorizationCode) {
-        await updateSession({ deletingUserId: getSession().user?.id ?? null });
-        await callFunction(
-          backend,
-          deleteAccountCallable,
-          { appleAuthorizationCode },
-          { timeoutMs: DELETION_TIMEOUT_MS },
-        );
+        isDeletionInFlight = true;
+        try {
+          await updateSession({ deletingUserId: get().userId });
+          await callFunction(
+            backend,
+            deleteAccountCallable,
+            { appleAuthorizationCode },
+            { timeoutMs: DELETION_TIMEOUT_MS },
+          );
+        } finally {
+          isDeletionInFlight = false;
+        }
         await signOutUser(backend);
       },
     };
