@@ -12,11 +12,24 @@ const PREVIEW_NOTICES = [
   /Reduced motion setting is enabled/,
 ];
 
+/** Time for the request that ends a stream, which the SDK sends without awaiting it. */
+const CLOSE_REQUEST_MS = 200;
+
 interface BrowserFixtures {
   /** Console errors and warnings that the test causes on purpose. */
   expectedConsoleMessages: RegExp[];
   /** Opens the app on a new phone, signed in as `userId` if one is given. */
   openPhone(userId?: string): Promise<Page>;
+}
+
+/** The emulator keeps queueing snapshots for a page that closes without ending its streams. */
+async function closePhone(page: Page): Promise<void> {
+  if (!page.isClosed()) {
+    await page.context().setOffline(false);
+    await page.evaluate(() => window.closeBackend?.());
+    await page.waitForTimeout(CLOSE_REQUEST_MS);
+  }
+  await page.context().close();
 }
 
 /** Playwright's `test`, which also fails on any console error or warning. */
@@ -45,7 +58,7 @@ export const test = base.extend<BrowserFixtures>({
     const unexpectedMessages = messages.filter(
       (message) => !ignoredPatterns.some((pattern) => pattern.test(message)),
     );
-    for (const page of pages) await page.context().close();
+    for (const page of pages) await closePhone(page);
     expect([...new Set(unexpectedMessages)]).toEqual([]);
   },
 });

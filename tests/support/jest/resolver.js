@@ -17,5 +17,10 @@ module.exports = (request, options) => {
       conditions: ['node', 'require', 'default'],
     });
   }
+  if (/^react-native-gesture-handler(\/ReanimatedSwipeable)?$/.test(request)) {
+    // Like Metro, take the package's source: its prebuilt files lose their worklets.
+    const packageFilter = (manifest) => ({ ...manifest, main: manifest['react-native'] });
+    return options.defaultResolver(request, { ...options, packageFilter });
+  }
   return resolveWorklets(request, options);
 };
