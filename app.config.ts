@@ -28,6 +28,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: bundleId,
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    // EAS numbers only the phone app by itself, and the App Store requires the watch app to match.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     usesAppleSignIn: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },

@@ -43,7 +43,7 @@ const listMatches = (text: string, pattern: RegExp) =>
 const listPlistKeys = (filePath: string) =>
   listMatches(readProjectFile(filePath), /<key>(.*)<\/key>/g);
 
-function runExpo(...args: string[]): string {
+function runNode(...args: string[]): string {
   return execFileSync(process.execPath, args, {
     cwd: projectDirectory,
     encoding: 'utf8',
@@ -53,6 +53,7 @@ function runExpo(...args: string[]): string {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       APP_BUNDLE_ID: BUNDLE_ID,
+      EAS_BUILD_IOS_BUILD_NUMBER: '42',
       APPLE_TEAM_ID: 'ABCDE12345',
       EXPO_PUBLIC_LINK_ORIGIN: 'https://links.example.com',
       EXPO_PUBLIC_GOOGLE_MAPS_API_KEY: 'maps-key',
@@ -71,7 +72,7 @@ beforeAll(() => {
     path.join(projectDirectory, 'node_modules'),
     'junction',
   );
-  runExpo('node_modules/expo/bin/cli', 'prebuild', '--no-install');
+  runNode('node_modules/expo/bin/cli', 'prebuild', '--no-install');
 });
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
@@ -104,6 +105,15 @@ describe('iOS', () => {
       `${BUNDLE_ID}.watchkitapp`,
       `${BUNDLE_ID}.watchkitapp.complication`,
     ]);
+  });
+
+  test('gives the watch app and the complication the build number that EAS assigns', () => {
+    const { objects } = IOSConfig.XcodeUtils.getPbxproj(projectDirectory).hash.project;
+    const buildNumbers = Object.values(objects.XCBuildConfiguration)
+      .filter(({ buildSettings }) => buildSettings?.SDKROOT === 'watchos')
+      .map(({ buildSettings }) => String(buildSettings.CURRENT_PROJECT_VERSION));
+
+    expect(buildNumbers).toEqual(['42', '42', '42', '42']);
   });
 
   test('embeds the Live Activity and the watch app in the phone app', () => {
@@ -252,7 +262,7 @@ describe('Android', () => {
     ['ios', true],
   ])('on %s, links react-native-watch-connectivity: %s', (platform, expectedIsLinked) => {
     const { dependencies } = JSON.parse(
-      runExpo(
+      runNode(
         'node_modules/expo/bin/autolinking',
         'react-native-config',
         '--platform',
