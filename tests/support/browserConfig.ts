@@ -18,7 +18,13 @@ export const BROWSER_CONFIG = {
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
-      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--font-render-hinting=none',
+        // After a stream fails, the Firestore SDK probes a Google host. Tests stay on loopback.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ],
     },
   },
   webServer: {
