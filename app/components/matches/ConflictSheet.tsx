@@ -41,7 +41,7 @@ export function ConflictSheet({ match, conflict, isScreenFocused }: ConflictShee
       />
       <ScoreChoiceSheet
         visible={isOpen && isScreenFocused}
-        title={t('conflict.title')}
+        title={match.canScore ? t('conflict.title') : t('conflict.banner')}
         message={match.canScore ? t('conflict.message') : t('conflict.withdrawnMessage')}
         teamAName={match.teamAName}
         teamBName={match.teamBName}

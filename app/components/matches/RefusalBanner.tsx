@@ -12,7 +12,7 @@ interface RefusalBannerProps {
 }
 
 export function RefusalBanner({ matchId, reason }: RefusalBannerProps) {
-  const { t } = useTranslation(['matches', 'common']);
+  const { t } = useTranslation(['matches', 'common', 'pass']);
   const { retryUpload, discardLocalScore } = useMatchActions();
   const { isActive: hasPass } = usePass();
   const { requirePass } = usePassGate();
@@ -39,7 +39,7 @@ export function RefusalBanner({ matchId, reason }: RefusalBannerProps) {
       message={t(`refused.${reason}`)}
       action={
         needsPass
-          ? { label: t('refused.getPass'), onPress: () => requirePass(retry) }
+          ? { label: t('pass:free.seePass'), onPress: () => requirePass(retry) }
           : { label: t('common:retry'), onPress: retry }
       }
       onDismiss={hasLostAccess ? discardAfterConfirmation : undefined}

@@ -65,16 +65,22 @@ export function openConnection({
     await reconnectFirestore(backend);
   }
 
-  // Without a network event, Firestore's own backoff would leave a viewer behind for up to 90 s.
-  async function recoverStream(): Promise<void> {
+  /**
+   * Without a network event, Firestore's own backoff would leave a viewer behind for up to 90 s.
+   * The stream is reopened once each time the server returns, so a slow link has time to connect.
+   */
+  async function recoverStream(hasReopened: boolean): Promise<void> {
+    const expiredTimer = streamTimer;
     setFault('isStreamDown', true);
-    streamTimer = setTimeout(recoverStream, PROBE_INTERVAL_MS);
-    if (!faults.isNetworkDown && (await probeServer()) && faults.isStreamDown) await reopenStream();
+    const isReachable = !faults.isNetworkDown && (await probeServer());
+    if (isClosed || streamTimer !== expiredTimer) return;
+    streamTimer = setTimeout(() => recoverStream(isReachable), PROBE_INTERVAL_MS);
+    if (isReachable && (!hasReopened || hasDownloaderFailed)) await reopenStream();
   }
 
   function handleCurrentChange(isCurrent: boolean): void {
     if (!isCurrent) {
-      streamTimer ??= setTimeout(recoverStream, STREAM_GRACE_MS);
+      streamTimer ??= setTimeout(() => recoverStream(false), STREAM_GRACE_MS);
       return;
     }
     if (hasDownloaderFailed) return;
