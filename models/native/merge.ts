@@ -14,7 +14,7 @@ export const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-export type DraftDecision =
+type DraftDecision =
   /** A duplicate or late draft. */
   | { type: 'ignore' }
   /** Both devices changed the score, so the scorer has to choose. */

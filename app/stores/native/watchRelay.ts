@@ -36,12 +36,10 @@ export function startWatchRelay(
   function processReport(json: string): void {
     try {
       const report = watchReportSchema.parse(JSON.parse(json));
-      watch
-        .getState()
-        .receiveReport({
-          ...report,
-          drafts: report.drafts.filter((draft) => !belongsToOtherAccount(draft)),
-        });
+      watch.getState().receiveReport({
+        ...report,
+        drafts: report.drafts.filter((draft) => !belongsToOtherAccount(draft)),
+      });
       watch.setState({ hasRefusedReport: false });
     } catch {
       watch.setState({ hasRefusedReport: true });

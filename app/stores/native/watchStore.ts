@@ -54,17 +54,15 @@ export function createWatchStore({ createId }: Pick<Services, 'createId'>, match
       startedAt,
       log: { format, firstServer },
     }: WatchDraft): void {
-      matches
-        .getState()
-        .startMatch({
-          id: matchId,
-          teamAName,
-          teamBName,
-          opponent: teamBName,
-          format,
-          firstServer,
-          startedAt: startedAt ?? undefined,
-        });
+      matches.getState().startMatch({
+        id: matchId,
+        teamAName,
+        teamBName,
+        opponent: teamBName,
+        format,
+        firstServer,
+        startedAt: startedAt ?? undefined,
+      });
     }
 
     function applyDraft(watchId: string, draft: WatchDraft): void {

@@ -41,15 +41,13 @@ export async function startPhone(services = createTestServices()) {
     listMatches,
     getMatch,
     startMatch: () =>
-      stores.matches
-        .getState()
-        .startMatch({
-          teamAName: 'Harbour VC',
-          teamBName: 'North Stars',
-          opponent: 'North Stars',
-          format: 'bo3',
-          firstServer: 'A',
-        }),
+      stores.matches.getState().startMatch({
+        teamAName: 'Harbour VC',
+        teamBName: 'North Stars',
+        opponent: 'North Stars',
+        format: 'bo3',
+        firstServer: 'A',
+      }),
     scoreRallies: (winners: string) =>
       createRallyInputs(winners).forEach((input) =>
         stores.matches.getState().applyCommand(getMatch().id, input),
