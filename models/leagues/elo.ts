@@ -12,13 +12,9 @@ export function computeRatingChange(winnerRating: number, loserRating: number): 
   return Math.round(K_FACTOR * (1 - expectedScore));
 }
 
-/** Assigns ranks to entries sorted by descending rating. Equal ratings share a rank: 1, 2, 2, 4. */
-export function assignRatingRanks<Entry extends { rating: number }>(
-  entries: readonly Entry[],
-): (Entry & { rank: number })[] {
-  let rank = 0;
-  return entries.map((entry, index) => {
-    if (entry.rating !== entries[index - 1]?.rating) rank = index + 1;
-    return { ...entry, rank };
-  });
+/** Ranks `entries`, which are sorted by descending rating. Equal ratings share a rank: 1, 2, 2, 4. */
+export function computeRanksByRating(entries: readonly { rating: number }[]): Map<number, number> {
+  const ranks = new Map<number, number>();
+  entries.forEach(({ rating }, index) => ranks.set(rating, ranks.get(rating) ?? index + 1));
+  return ranks;
 }

@@ -92,6 +92,8 @@ export type ReportedFixture = Omit<Fixture, 'result'> & {
 
 export const OPEN_STATUSES: Fixture['status'][] = ['scheduled', 'reported'];
 
+export const RESULT_STATUSES: Fixture['status'][] = ['reported', 'confirmed'];
+
 export const UNREPORTED_STATE = { status: 'scheduled', result: null, matchId: null } as const;
 
 type FixturePlan = Omit<

@@ -3,6 +3,7 @@ import { collection, collectionGroup, doc, limit, orderBy, query, where } from '
 import {
   fixtureSchema,
   OPEN_STATUSES,
+  RESULT_STATUSES,
   type Fixture,
   type FixtureKey,
 } from '../../../models/leagues';
@@ -69,18 +70,31 @@ export function fetchDisputedFixtures(backend: Backend, leagueId: string): Promi
   );
 }
 
-/** Returns the earliest round with an unconfirmed fixture, or null when there is none. */
-export async function fetchCurrentRound(
+async function fetchFirstRound(
   backend: Backend,
   leagueId: string,
+  statuses: Fixture['status'][],
 ): Promise<number | null> {
-  const firstOpenFixture = query(
+  const firstFixture = query(
     getFixturesCollection(backend, leagueId),
-    where('status', 'in', OPEN_STATUSES),
+    where('status', 'in', statuses),
     where('round', '>=', 1),
     orderBy('round'),
     limit(1),
   );
-  const [fixture] = await fetchDocuments(firstOpenFixture, fixtureSchema);
+  const [fixture] = await fetchDocuments(firstFixture, fixtureSchema);
   return fixture?.round ?? null;
+}
+
+/** Returns the earliest round with an unconfirmed fixture, or null when there is none. */
+export function fetchCurrentRound(backend: Backend, leagueId: string): Promise<number | null> {
+  return fetchFirstRound(backend, leagueId, OPEN_STATUSES);
+}
+
+/** A round robin with a result can no longer be replaced. */
+export async function fetchIsRoundRobinStarted(
+  backend: Backend,
+  leagueId: string,
+): Promise<boolean> {
+  return (await fetchFirstRound(backend, leagueId, RESULT_STATUSES)) !== null;
 }

@@ -79,5 +79,5 @@ function ConfirmResultCard({
 const styles = StyleSheet.create({
   card: { gap: 8, padding: 12 },
   score: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  team: { flex: 1 },
+  team: { flex: 1, minWidth: 0 },
 });

@@ -5,6 +5,7 @@ import {
   findSide,
   getTeamName,
   getWinningSide,
+  SIDES,
   type Fixture,
   type Side,
 } from '../../../models/leagues';
@@ -12,6 +13,8 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { formatSetsWon, joinDetails, useLeagueText } from '../../hooks/leagues/useLeagueText';
 import { Avatar, Overline, Text } from '../common';
 import { HeroCard } from './HeroCard';
+
+const AVATAR_SIZE = 56;
 
 interface FixtureHeroProps {
   fixture: Fixture;
@@ -27,17 +30,19 @@ export function FixtureHero({ fixture }: FixtureHeroProps) {
         {t(`status.${fixture.status}`)}
       </Overline>
       <View style={styles.teams}>
-        <TeamColumn fixture={fixture} side="home" />
-        <Text
-          variant="number"
-          size={result ? 48 : 28}
-          color={result ? 'text' : 'textMuted'}
-          maxFontSizeMultiplier={1}
-          style={!result && styles.versus}
-        >
-          {result ? formatSetsWon(result.sets) : t('fixture.versus')}
-        </Text>
-        <TeamColumn fixture={fixture} side="away" />
+        {SIDES.map((side) => (
+          <TeamColumn key={side} fixture={fixture} side={side} />
+        ))}
+        <View style={styles.score}>
+          <Text
+            variant="number"
+            size={result ? 44 : 28}
+            color={result ? 'text' : 'textMuted'}
+            maxFontSizeMultiplier={1}
+          >
+            {result ? formatSetsWon(result.sets) : t('fixture.versus')}
+          </Text>
+        </View>
       </View>
       {result && (
         <Text variant="bodyStrong" align="center">
@@ -61,11 +66,11 @@ function TeamColumn({ fixture, side }: FixtureHeroProps & { side: Side }) {
     <View style={styles.team}>
       <Avatar
         name={teamName}
-        size={56}
+        size={AVATAR_SIZE}
         background={isOwn ? 'accent' : 'border'}
         color={isOwn ? 'onAccent' : 'text'}
       />
-      <Text variant="bodyStrong" align="center" numberOfLines={3}>
+      <Text variant="bodyStrong" align="center" numberOfLines={3} style={styles.teamName}>
         {formatTeamName(teamName)}
       </Text>
       <Text variant="secondary" color="textMuted" align="center">
@@ -76,7 +81,16 @@ function TeamColumn({ fixture, side }: FixtureHeroProps & { side: Side }) {
 }
 
 const styles = StyleSheet.create({
-  teams: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  team: { flex: 1, alignItems: 'center', gap: 4 },
-  versus: { paddingTop: 12 },
+  teams: { flexDirection: 'row', gap: 20, marginHorizontal: -8 },
+  team: { flex: 1, alignItems: 'center' },
+  teamName: { marginTop: 8 },
+  // The score lies between the avatars, so that each name has half the card's width.
+  score: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { League } from '../../../models/leagues';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useIsRoundRobinStarted } from '../../hooks/leagues/leagueQueries';
 import { useHandOver } from '../../hooks/leagues/useHandOver';
 import { useLeagueActions } from '../../hooks/leagues/useLeagueActions';
 import { useTeams } from '../../hooks/leagues/useTeams';
@@ -21,6 +22,7 @@ export function LeagueMenu({ league }: LeagueMenuProps) {
   const { userId } = useAccount();
   const { data: teams = [] } = useTeams(league.id);
   const { startSeason, deleteLeague, leaveLeague, isPending } = useLeagueActions(league);
+  const { data: isRoundRobinStarted } = useIsRoundRobinStarted(league.id);
   const handOver = useHandOver(league.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'handOver' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -42,11 +44,12 @@ export function LeagueMenu({ league }: LeagueMenuProps) {
         title={league.name}
         onClose={closeSheet}
         actions={[
-          organisesOthers && {
-            icon: 'repeat-outline',
-            label: t('roundRobin.title'),
-            onPress: () => navigation.navigate('RoundRobin', params),
-          },
+          organisesOthers &&
+            !isRoundRobinStarted && {
+              icon: 'repeat-outline',
+              label: t('roundRobin.title'),
+              onPress: () => navigation.navigate('RoundRobin', params),
+            },
           organisesOthers && {
             icon: 'calendar-outline',
             label: t('fixtures.add'),

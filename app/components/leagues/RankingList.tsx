@@ -1,22 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { RankedMember } from '../../../models/leagues';
-import { sizes } from '../../config/theme';
+import { computeRanksByRating, type Member } from '../../../models/leagues';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useOwnRank, useRankingPages } from '../../hooks/leagues/leagueQueries';
 import { useLeagueRefresh } from '../../hooks/leagues/useLeagueRefresh';
-import {
-  ActionSheet,
-  EmptyState,
-  ErrorBanner,
-  PullToRefresh,
-  QueryContent,
-  Skeleton,
-} from '../common';
+import { ActionSheet, EmptyState } from '../common';
+import { PagedList } from '../common/PagedList';
 import { TableHeader, TableRow, type TableColumn } from './TableRow';
 import { WorldRankingHeader } from './WorldRankingHeader';
 
@@ -26,9 +18,10 @@ export function RankingList() {
   const { userId } = useAccount();
   const refresh = useLeagueRefresh();
   const pages = useRankingPages();
+  const ranks = computeRanksByRating(pages.data ?? []);
   const isRanked = Boolean(useOwnRank().data);
   // The member stays selected while the menu closes, because its action runs afterwards.
-  const [selectedMember, setSelectedMember] = useState<RankedMember | null>(null);
+  const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const columns: TableColumn[] = [
@@ -46,73 +39,53 @@ export function RankingList() {
     },
   ];
 
-  function selectMember(member: RankedMember) {
+  function selectMember(member: Member) {
     if (!isRanked || member.userId === userId)
       return navigation.navigate('Profile', { userId: member.userId });
     setSelectedMember(member);
     setIsMenuOpen(true);
   }
 
-  function loadNextPage() {
-    if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
+  function renderMember(member: Member) {
+    const rank = ranks.get(member.rating) ?? 0;
+    return (
+      <TableRow
+        member={{ ...member, rank }}
+        columns={columns}
+        isOwn={member.userId === userId}
+        onPress={() => selectMember(member)}
+      />
+    );
   }
 
   return (
-    <QueryContent
-      query={pages}
-      skeleton={
-        <View style={styles.content}>
-          <Skeleton rowCount={8} />
-        </View>
-      }
-    >
-      {(members) => (
-        <>
-          <FlashList
-            data={members}
-            keyExtractor={(member) => member.userId}
-            renderItem={({ item }) => (
-              <TableRow
-                member={item}
-                columns={columns}
-                isOwn={item.userId === userId}
-                onPress={() => selectMember(item)}
-              />
-            )}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={
-              <>
-                <WorldRankingHeader />
-                {members.length > 0 && <TableHeader columns={columns} />}
-              </>
-            }
-            ListEmptyComponent={<EmptyState icon="earth" title={t('world.empty')} />}
-            ListFooterComponent={
-              pages.isFetchNextPageError ? (
-                <ErrorBanner error={pages.error} onRetry={loadNextPage} />
-              ) : pages.hasNextPage ? (
-                <Skeleton rowCount={2} />
-              ) : null
-            }
-            onEndReached={loadNextPage}
-            refreshControl={<PullToRefresh onRefresh={refresh} />}
-            contentContainerStyle={styles.content}
-          />
-          {selectedMember && (
-            <OpponentMenu
-              opponent={selectedMember}
-              isVisible={isMenuOpen}
-              onClose={() => setIsMenuOpen(false)}
-            />
-          )}
-        </>
+    <>
+      <PagedList
+        query={pages}
+        getKey={(member) => member.userId}
+        renderItem={renderMember}
+        header={
+          <View>
+            <WorldRankingHeader />
+            {ranks.size > 0 && <TableHeader columns={columns} />}
+          </View>
+        }
+        emptyState={<EmptyState icon="earth" title={t('world.empty')} />}
+        onRefresh={refresh}
+      />
+      {selectedMember && (
+        <OpponentMenu
+          opponent={selectedMember}
+          isVisible={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
-    </QueryContent>
+    </>
   );
 }
 
 interface OpponentMenuProps {
-  opponent: RankedMember;
+  opponent: Member;
   isVisible: boolean;
   onClose(): void;
 }
@@ -139,7 +112,3 @@ function OpponentMenu({ opponent: { userId, teamName }, ...sheetProps }: Opponen
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.pageMargin, paddingBottom: 24 },
-});

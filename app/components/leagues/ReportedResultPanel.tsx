@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   awaitsAnswerFrom,
@@ -28,18 +29,19 @@ export function ReportedResultPanel({ fixture }: ReportedResultPanelProps) {
 
   return (
     <Card background="accentSurface">
-      <Text variant="bodyStrong">
-        {mustAnswer
-          ? t('answer.title')
-          : t('answer.waitingFor', { team: getTeamName(fixture, getOtherSide(reporterSide)) })}
-        {'\n'}
+      <View>
+        <Text variant="bodyStrong">
+          {mustAnswer
+            ? t('answer.title')
+            : t('answer.waitingFor', { team: getTeamName(fixture, getOtherSide(reporterSide)) })}
+        </Text>
         <Text variant="secondary" color="textMuted">
           {joinDetails(
             t('answer.reportedBy', { team: getTeamName(fixture, reporterSide) }),
             formatDeadline(fixture.result),
           )}
         </Text>
-      </Text>
+      </View>
       {mustAnswer && (
         <AnswerButtons
           refusal={{

@@ -51,9 +51,9 @@ export function SetScoreFields({ fixture, sets, problem, onChange }: SetScoreFie
         {SIDES.map((side) => (
           <Text
             key={side}
-            variant="bodyStrong"
+            variant="secondaryStrong"
             align="center"
-            numberOfLines={2}
+            numberOfLines={3}
             style={styles.cell}
           >
             {getTeamName(fixture, side)}
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   sheet: { gap: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   setName: { width: 56 },
-  cell: { flex: 1 },
+  cell: { flex: 1, minWidth: 0 },
   input: {
     fontFamily: typography.number.fontFamily,
     fontSize: typography.number.fontSize,

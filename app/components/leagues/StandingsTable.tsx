@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { League, RankedMember } from '../../../models/leagues';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useStandings } from '../../hooks/leagues/leagueQueries';
-import { Card, QueryContent, Text } from '../common';
+import { Card, ListGroup, QueryContent, Text } from '../common';
 import { TableHeader, TableRow, type TableColumn } from './TableRow';
 import { TeamRecordSheet } from './TeamRecordSheet';
 
@@ -52,15 +52,17 @@ export function StandingsTable({ league }: StandingsTableProps) {
         <>
           <View>
             <TableHeader columns={columns} />
-            {members.map((member) => (
-              <TableRow
-                key={member.userId}
-                member={member}
-                columns={columns}
-                isOwn={member.userId === userId}
-                onPress={() => setSelectedMember(member)}
-              />
-            ))}
+            <ListGroup background={null}>
+              {members.map((member) => (
+                <TableRow
+                  key={member.userId}
+                  member={member}
+                  columns={columns}
+                  isOwn={member.userId === userId}
+                  onPress={() => setSelectedMember(member)}
+                />
+              ))}
+            </ListGroup>
           </View>
           <Card style={styles.rules}>
             <Text variant="bodyStrong" role="heading">

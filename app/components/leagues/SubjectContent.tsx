@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountGate } from '../account/AccountGate';
-import { EmptyState, QueryContent, Screen } from '../common';
+import { EmptyState, ErrorBanner, QueryContent, Screen } from '../common';
 
 interface SubjectContentProps<Subject> {
   kind: 'league' | 'fixture' | 'opponent';
@@ -18,6 +18,7 @@ export function SubjectContent<Subject>({ kind, query, children }: SubjectConten
   const backAction = { label: t('common:back'), onPress: () => navigation.goBack() };
   return (
     <AccountGate message={t('guestMessage')}>
+      {query.data ? <ErrorBanner error={query.error} onRetry={() => query.refetch()} /> : null}
       <QueryContent query={query}>
         {(subject) =>
           subject ? (

@@ -57,12 +57,7 @@ export function TableRow({ member, columns, isOwn, onPress }: TableRowProps) {
     <Touchable
       aria-label={[`${member.rank}. ${teamName}`, ...values].join(', ')}
       onPress={onPress}
-      style={[
-        styles.row,
-        isOwn
-          ? [styles.ownRow, { backgroundColor: colors.accent }]
-          : { borderColor: colors.border },
-      ]}
+      style={[styles.row, isOwn && { backgroundColor: colors.accent }]}
     >
       <Text
         variant="number"
@@ -123,11 +118,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: 4,
-    borderBottomWidth: 1,
+    borderRadius: radius.medium,
   },
-  ownRow: { borderBottomWidth: 0, borderRadius: radius.medium },
   rank: { minWidth: 24, marginRight: 4 },
-  team: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  teamName: { flex: 1 },
+  team: { flex: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  teamName: { flex: 1, minWidth: 0 },
   value: { fontVariant: ['tabular-nums'] },
 });

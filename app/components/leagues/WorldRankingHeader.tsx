@@ -89,7 +89,7 @@ function JoinRankingCard() {
         isVisible={isNaming}
         title={t('world.title')}
         message={t('world.publicNote')}
-        submitLabel={t('world.join')}
+        submitLabel={t('world.joinSubmit')}
         submission={join}
         onSubmit={(teamName) => join.mutate({ by: 'worldRanking', teamName })}
         onClose={() => setIsNaming(false)}

@@ -1,13 +1,13 @@
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { assignRatingRanks, rankStandings, type FixtureKey } from '../../../models/leagues';
+import { rankStandings, type FixtureKey } from '../../../models/leagues';
 import type { Backend } from '../../api/backend';
-import type { Page, PageCursor } from '../../api/fetchPage';
 import {
   fetchCurrentRound,
   fetchDisputedFixtures,
   fetchFixture,
   fetchFixturePage,
+  fetchIsRoundRobinStarted,
   fetchOpenFixtures,
   type FixtureFilter,
 } from '../../api/leagues/fixtures';
@@ -20,6 +20,7 @@ import {
 import { fetchRankedMember, fetchRankingPage } from '../../api/leagues/worldRanking';
 import { useServices } from '../../context/ServicesContext';
 import { useAccount } from '../account/useAccount';
+import { usePagedQuery } from '../common/usePagedQuery';
 
 export type { FixtureFilter };
 
@@ -27,12 +28,6 @@ export type { FixtureFilter };
 export const LEAGUES_QUERY_KEY = ['leagues'];
 
 const STALE_TIME_MS = 30_000;
-
-const PAGING = {
-  staleTime: STALE_TIME_MS,
-  initialPageParam: null as PageCursor,
-  getNextPageParam: ({ nextCursor }: Page<unknown>) => nextCursor,
-};
 
 /** Runs `fetchData` only while a user is signed in. */
 function useLeagueQuery<Data>(
@@ -68,6 +63,12 @@ export function useCurrentRound(leagueId: string) {
   );
 }
 
+export function useIsRoundRobinStarted(leagueId: string) {
+  return useLeagueQuery(['isRoundRobinStarted', leagueId], (backend) =>
+    fetchIsRoundRobinStarted(backend, leagueId),
+  );
+}
+
 export function useLeagueRequests() {
   return useLeagueQuery(['requests'], fetchRequests);
 }
@@ -92,28 +93,22 @@ export function useOwnRank() {
   return useLeagueQuery(['ownRank'], fetchRankedMember);
 }
 
+export function useRankedMember(memberId: string) {
+  return useLeagueQuery(['rankedMember', memberId], (backend) =>
+    fetchRankedMember(backend, memberId),
+  );
+}
+
 export function useFixturePages(leagueId: string, filter: FixtureFilter) {
   const { backend } = useServices();
-  return useInfiniteQuery({
-    ...PAGING,
-    queryKey: [...LEAGUES_QUERY_KEY, 'fixturePages', leagueId, filter],
-    queryFn: ({ pageParam }) => fetchFixturePage(backend, leagueId, filter, pageParam),
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  return usePagedQuery([...LEAGUES_QUERY_KEY, 'fixturePages', leagueId, filter], (cursor) =>
+    fetchFixturePage(backend, leagueId, filter, cursor),
+  );
 }
 
 export function useRankingPages() {
   const { backend } = useServices();
-  return useInfiniteQuery({
-    ...PAGING,
-    queryKey: [...LEAGUES_QUERY_KEY, 'rankingPages'],
-    queryFn: ({ pageParam }) => fetchRankingPage(backend, pageParam),
-    select: ({ pages }) => assignRatingRanks(pages.flatMap(({ items }) => items)),
-  });
-}
-
-export function useRankedMember(memberId: string) {
-  return useLeagueQuery(['rankedMember', memberId], (backend) =>
-    fetchRankedMember(backend, memberId),
+  return usePagedQuery([...LEAGUES_QUERY_KEY, 'rankingPages'], (cursor) =>
+    fetchRankingPage(backend, cursor),
   );
 }

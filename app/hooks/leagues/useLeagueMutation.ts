@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { z } from 'zod';
 
@@ -18,13 +19,15 @@ export function useLeagueMutation<Request extends z.ZodType, Response extends z.
   { onSuccess, onError }: MutationCallbacks<z.input<Request>, z.output<Response>> = {},
 ) {
   const { backend } = useServices();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const reloadLeagues = () => queryClient.invalidateQueries({ queryKey: LEAGUES_QUERY_KEY });
 
   return useMutation({
     mutationFn: (input: z.input<Request>) => callFunction(backend, definition, input),
     onSuccess: (response, input) => {
-      onSuccess?.(response, input);
+      // A late response must not navigate once the user has moved to another screen.
+      if (navigation.isFocused()) onSuccess?.(response, input);
       // Stays pending until the screen shows the change.
       return reloadLeagues();
     },

@@ -13,6 +13,10 @@ import {
 import { useFormatters } from '../common/useFormatters';
 import type { PlayableFixture } from './useFixtureSetup';
 
+type LeagueDetails = Pick<LeaguePreview, 'kind' | 'town' | 'season' | 'memberCount'> & {
+  nextSeasonId?: string | null;
+};
+
 /** Joins the parts of a subtitle, leaving out the empty ones. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -78,15 +82,10 @@ export function useLeagueText() {
         formatRound(fixture),
         t(isHome ? 'side.home' : 'side.away'),
       ),
-    formatLeagueDetails: ({
-      kind,
-      town,
-      season,
-      memberCount,
-    }: Pick<LeaguePreview, 'kind' | 'town' | 'season' | 'memberCount'>) =>
+    formatLeagueDetails: ({ kind, town, season, memberCount, nextSeasonId }: LeagueDetails) =>
       joinDetails(
         town ?? t(`kind.${kind}`),
-        season > 1 && t('season', { season }),
+        (season > 1 || Boolean(nextSeasonId)) && t('season', { season }),
         t('teamCount', { count: memberCount }),
       ),
   };

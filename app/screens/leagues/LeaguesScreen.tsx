@@ -7,6 +7,7 @@ import { AccountGate } from '../../components/account/AccountGate';
 import {
   Button,
   EmptyState,
+  ErrorBanner,
   IconButton,
   QueryContent,
   Screen,
@@ -49,6 +50,7 @@ export function LeaguesScreen() {
         <QueryContent query={ownLeagues} skeleton={<Skeleton rowCount={4} cardHeight={72} />}>
           {(leagues) => (
             <>
+              <ErrorBanner error={ownLeagues.error} onRetry={() => void refresh()} />
               <WorldRankingCard />
               <EntryButtons />
               <ConfirmResultCards />

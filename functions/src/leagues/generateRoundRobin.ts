@@ -7,6 +7,7 @@ import {
   countRoundRobin,
   createRoundRobin,
   generateRoundRobinCallable,
+  RESULT_STATUSES,
   type League,
   type Pairing,
 } from '../../../models/leagues';
@@ -51,7 +52,7 @@ async function requireReplaceableSchedule(
   if (
     await hasDocuments(
       transaction,
-      queryRoundFixtures(leagueId).where('status', 'in', ['reported', 'confirmed']),
+      queryRoundFixtures(leagueId).where('status', 'in', RESULT_STATUSES),
     )
   ) {
     throw createRequestError(
