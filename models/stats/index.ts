@@ -1,11 +1,5 @@
 export { type MatchResult, type StatsMatch, summarizeLog } from './logSummary';
-export {
-  computeRivalries,
-  getOpponentKey,
-  groupByOpponent,
-  type Opponent,
-  type Rivalry,
-} from './opponents';
+export { computeRivalries, getOpponentKey, groupByOpponent, type Rivalry } from './opponents';
 export { computeOverview, type StatsOverview } from './overview';
 export { filterByPeriod, type Period, PERIODS } from './periods';
 export { getFraction, type Ratio } from './ratio';

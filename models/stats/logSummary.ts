@@ -11,7 +11,7 @@ export interface StatsMatch {
 
 export type MatchResult = 'win' | 'loss' | 'unfinished';
 
-export interface LogSummary {
+interface LogSummary {
   result: MatchResult;
   sets: Ratio;
   points: Ratio;

@@ -3,7 +3,7 @@ import { type StatsMatch, summarizeLog } from './logSummary';
 import { computeOverview, sortOldestFirst, type StatsOverview } from './overview';
 import { type Ratio, sumRatios } from './ratio';
 
-export interface Opponent<Match extends StatsMatch = StatsMatch> {
+interface Opponent<Match extends StatsMatch = StatsMatch> {
   /** Equal for names that differ only in case, spacing or accents. */
   key: string;
   /** The spelling in the most recent match. */

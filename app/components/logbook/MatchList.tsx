@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,21 +30,13 @@ export function MatchList({
   emptyState,
   ref,
 }: MatchListProps) {
-  const navigation = useNavigation();
   const { refresh } = useMatchActions();
   const items = useMemo(() => buildLogbookItems(matches), [matches]);
 
   function renderItem({ item }: { item: LogbookItem<MatchView> }) {
     if (item.type === 'month')
       return <MonthHeading monthStart={item.monthStart} matchCount={item.matchCount} />;
-    return (
-      <SwipeableMatchRow
-        match={item.match}
-        removeLabel={removeLabel}
-        onPress={() => navigation.navigate('MatchDetail', { matchId: item.match.id })}
-        onRemove={() => onRemove(item.match)}
-      />
-    );
+    return <SwipeableMatchRow match={item.match} removeLabel={removeLabel} onRemove={onRemove} />;
   }
 
   return (

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -12,45 +13,45 @@ const ACTION_WIDTH = 104;
 interface SwipeableMatchRowProps {
   match: MatchView;
   removeLabel: string;
-  onPress(): void;
-  onRemove(): void;
+  onRemove(match: MatchView): void;
 }
 
-/** Offers `onRemove` by a swipe, a long press and a screen reader action. */
-export function SwipeableMatchRow({
+/** Opens the match's detail. Offers `onRemove` by a swipe, a long press and a screen reader action. */
+export const SwipeableMatchRow = memo(function SwipeableMatchRow({
   match,
   removeLabel,
-  onPress,
   onRemove,
 }: SwipeableMatchRowProps) {
+  const navigation = useNavigation();
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openMatchId, setOpenMatchId] = useState<string | null>(null);
-  const isOpen = openMatchId === match.id;
-  const closeRow = () => swipeableRef.current?.close();
+  const [isOpen, setIsOpen] = useState(false);
+  // Stable, because Swipeable rebuilds its gestures whenever a callback changes.
+  const markOpen = useCallback(() => setIsOpen(true), []);
+  const markClosed = useCallback(() => setIsOpen(false), []);
 
   // The list recycles rows, and another match must not inherit the open action.
   useEffect(() => {
-    if (openMatchId !== null && !isOpen) swipeableRef.current?.close();
-  }, [isOpen, openMatchId]);
+    const swipeable = swipeableRef.current;
+    return isOpen ? () => swipeable?.close() : undefined;
+  }, [isOpen, match.id]);
 
   function removeMatch() {
-    closeRow();
-    onRemove();
+    markClosed();
+    onRemove(match);
   }
 
   const renderAction = () => (
-    <Touchable
-      aria-label={removeLabel}
-      aria-hidden={!isOpen}
-      onPress={removeMatch}
-      style={[styles.action, { backgroundColor: colors.danger }]}
-    >
-      <Icon name="trash-outline" size={20} color="background" />
-      <Text variant="secondaryStrong" color="background" numberOfLines={1} adjustsFontSizeToFit>
-        {removeLabel}
-      </Text>
-    </Touchable>
+    <View style={[styles.actionArea, { backgroundColor: colors.danger }]}>
+      {isOpen && (
+        <Touchable aria-label={removeLabel} onPress={removeMatch} style={styles.action}>
+          <Icon name="trash-outline" size={20} color="background" />
+          <Text variant="secondaryStrong" color="background" numberOfLines={1} adjustsFontSizeToFit>
+            {removeLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 
   return (
@@ -58,29 +59,25 @@ export function SwipeableMatchRow({
       ref={swipeableRef}
       renderRightActions={renderAction}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setOpenMatchId(match.id)}
-      onSwipeableClose={() => setOpenMatchId(null)}
+      onSwipeableOpenStartDrag={markOpen}
+      onSwipeableClose={markClosed}
     >
       <View style={[styles.row, { backgroundColor: colors.background }]}>
         <MatchRow
           match={match}
-          onPress={isOpen ? () => undefined : onPress}
-          onLongPress={isOpen ? undefined : onRemove}
+          onPress={() => !isOpen && navigation.navigate('MatchDetail', { matchId: match.id })}
+          onLongPress={isOpen ? undefined : removeMatch}
           accessibilityActions={[{ name: 'remove', label: removeLabel }]}
-          onAccessibilityAction={onRemove}
+          onAccessibilityAction={removeMatch}
         />
         <Divider />
       </View>
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: sizes.pageMargin },
-  action: {
-    width: ACTION_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 8,
-  },
+  actionArea: { width: ACTION_WIDTH },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8 },
 });

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchView } from '../../../models/matches';
@@ -12,26 +13,29 @@ export function useDeleteMatch(): (match: MatchView) => Promise<boolean> {
   const confirm = useConfirm();
   const { showMessage, showError } = useToast();
   const { deleteMatch } = useMatchActions();
-  const pass = usePass();
+  const { isActive: hasPass } = usePass();
 
-  return async ({ id, opponent, origin }) => {
-    const hasUsedFreeMatch = !pass.isActive && origin === 'scored';
-    const isConfirmed = await confirm({
-      title: t('delete.title', { opponent }),
-      message: hasUsedFreeMatch
-        ? `${t('delete.message')} ${t('delete.freeMatch')}`
-        : t('delete.message'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return false;
-    try {
-      deleteMatch(id);
-      showMessage(t('delete.done'));
-      return true;
-    } catch (error) {
-      showError(error);
-      return false;
-    }
-  };
+  return useCallback(
+    async ({ id, opponent, origin }) => {
+      const hasUsedFreeMatch = !hasPass && origin === 'scored';
+      const isConfirmed = await confirm({
+        title: t('delete.title', { opponent }),
+        message: hasUsedFreeMatch
+          ? `${t('delete.message')} ${t('delete.freeMatch')}`
+          : t('delete.message'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+      try {
+        deleteMatch(id);
+        showMessage(t('delete.done'));
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+    },
+    [confirm, deleteMatch, hasPass, showError, showMessage, t],
+  );
 }

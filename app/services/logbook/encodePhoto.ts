@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import type { EncodedPhoto } from './mediaStore';
@@ -7,11 +8,13 @@ async function encodeJpeg(source: ImageRef, { maxEdge, quality }: Encoding): Pro
   const context = ImageManipulator.manipulate(source).resize(fitWithin(source, maxEdge));
   const image = await context.renderAsync();
   try {
-    const { base64, width, height } = await image.saveAsync({
+    const { uri, base64, width, height } = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: quality,
       base64: true,
     });
+    // The media store writes its own file, which it can delete with the photo.
+    new File(uri).delete();
     if (!base64) throw new Error(`encodeJpeg: saveAsync returned no base64 for maxEdge=${maxEdge}`);
     return { base64, width, height };
   } finally {

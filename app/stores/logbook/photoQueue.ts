@@ -14,7 +14,7 @@ export interface PhotoQueueSource {
   subscribe(listener: () => void): () => void;
 }
 
-export interface PhotoQueue {
+interface PhotoQueue {
   /** Sends queued uploads and deletions until the returned function is called. */
   start(): () => void;
   /** Sends the failed ones again without waiting for the retry delay. */

@@ -40,3 +40,13 @@ test('leaves out the oldest images once the size limit is reached', async () => 
     false,
   ]);
 });
+
+test('lists a photo whose file is lost without its image', async () => {
+  const phone = await openPhotoPhone();
+  const photo = await phone.addPhoto(phone.startMatch());
+  phone.services.photoFileContents.clear();
+
+  const { photos } = await phone.getApp().deviceData.exportData(null);
+
+  expect(photos).toEqual([{ ...photo, image: null }]);
+});
