@@ -121,7 +121,9 @@ test('long text and failures', async ({ openPhone, capture, t, expectedConsoleMe
   );
   await capture(page, 'community-post-long');
   await getControl(page, new RegExp(`^${LONG_NAME}$`)).click();
-  await expect(getText(page, `@${owner.username}`)).toBeVisible();
+  await expect(
+    getControl(page, t('community:follow.unfollowLabel', { name: LONG_NAME })),
+  ).toBeVisible();
   await capture(page, 'community-profile-long');
 });
 

@@ -2,7 +2,7 @@ import { collection, doc, orderBy, query } from 'firebase/firestore';
 import { commentSchema, type Like, type MatchComment } from '../../../models/community';
 import type { Backend } from '../backend';
 import { fetchPage, type Page, type PageCursor } from '../fetchPage';
-import { writeOwnDocument } from './writeOwnDocument';
+import { writeOwnDocument } from '../writeOwnDocument';
 
 export function setLike(
   { firestore }: Backend,

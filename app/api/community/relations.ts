@@ -11,7 +11,7 @@ import {
 import { blockSchema, followSchema, getRelationId, type Follow } from '../../../models/community';
 import type { Backend } from '../backend';
 import { fetchPage, type Page, type PageCursor } from '../fetchPage';
-import { writeOwnDocument } from './writeOwnDocument';
+import { writeOwnDocument } from '../writeOwnDocument';
 
 export type FollowListKind = 'followers' | 'following';
 

@@ -16,7 +16,7 @@ import {
   type Court,
 } from '../../../models/courts/court';
 import type { Backend } from '../backend';
-import { writeOwnDocument } from '../community/writeOwnDocument';
+import { writeOwnDocument } from '../writeOwnDocument';
 import { getDistanceKm, sortCourtsByDistance } from './distance';
 
 export const MAX_SEARCH_RADIUS_KM = 50;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { commentInputSchema, MAX_COMMENT_LENGTH } from '../../../models/community';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useToast } from '../../hooks/common/useToast';
 import { useAddComment } from '../../hooks/community/useComments';
 import { ErrorBanner, IconButton, TextField } from '../common';
 
@@ -16,6 +17,7 @@ interface CommentComposerProps {
 
 export function CommentComposer({ matchId, onSent }: CommentComposerProps) {
   const { t } = useTranslation('community');
+  const { showMessage } = useToast();
   const addComment = useAddComment(matchId);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(commentInputSchema),
@@ -32,6 +34,7 @@ export function CommentComposer({ matchId, onSent }: CommentComposerProps) {
       onSuccess() {
         reset();
         Keyboard.dismiss();
+        showMessage(t('comments.sent'));
         onSent();
       },
     }),

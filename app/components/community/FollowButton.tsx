@@ -12,12 +12,24 @@ interface FollowButtonProps {
 
 /** Follows or unfollows a player. For a blocked player it offers Unblock instead. */
 export function FollowButton({ userId, isCompact }: FollowButtonProps) {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'common']);
   const isBlocked = useIsBlocked(userId);
   const { isFollowing, isLoading, toggleFollow } = useFollow(userId);
   const { name, runAction, isPending } = usePlayerActions(userId);
   const sharedProps = { isCompact, style: isCompact && styles.compact };
 
+  if (isLoading) {
+    return (
+      <Button
+        {...sharedProps}
+        variant="secondary"
+        label=""
+        aria-label={t('common:loading')}
+        isLoading
+        onPress={toggleFollow}
+      />
+    );
+  }
   if (isBlocked) {
     return (
       <Button
@@ -33,11 +45,11 @@ export function FollowButton({ userId, isCompact }: FollowButtonProps) {
   return (
     <Button
       {...sharedProps}
-      variant={isFollowing || isLoading ? 'secondary' : 'primary'}
+      variant={isFollowing ? 'secondary' : 'primary'}
       icon={isCompact ? undefined : isFollowing ? 'checkmark' : 'add'}
       label={t(isFollowing ? 'follow.following' : 'follow.follow')}
       aria-label={t(isFollowing ? 'follow.unfollowLabel' : 'follow.followLabel', { name })}
-      disabled={isLoading}
+
       onPress={toggleFollow}
     />
   );

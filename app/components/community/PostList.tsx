@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { usePosts } from '../../hooks/community/usePosts';
-import { PagedList } from '../common/PagedList';
+import { PagedList } from '../common';
 import { POST_CARD_HEIGHT, PostCard } from './PostCard';
 
 interface PostListProps extends ReturnType<typeof usePosts> {

@@ -37,7 +37,7 @@ export function PostScoreboard({ match, isLive, onPress }: PostScoreboardProps) 
               color="accentSurface"
               seamColor="accent"
               seamWidth={2}
-              seamOpacity={0.3}
+              seamOpacity={0.22}
             />
           </View>
         )}

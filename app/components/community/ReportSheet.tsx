@@ -8,7 +8,7 @@ import {
   reportInputSchema,
   type ReportSubject,
 } from '../../../models/community';
-import { useConfirm } from '../../hooks/common/useConfirm';
+import { useConfirmDiscard } from '../../hooks/common/useConfirmDiscard';
 import { useToast } from '../../hooks/common/useToast';
 import { useSubmitReport } from '../../hooks/community/useSubmitReport';
 import { Button, ErrorBanner, FormField, Icon, ListGroup, ListRow, Sheet, Text } from '../common';
@@ -24,8 +24,8 @@ export function ReportSheet({ subject, onClose }: ReportSheetProps) {
 }
 
 function ReportForm({ subject, onClose }: ReportSheetProps & { subject: ReportSubject }) {
-  const { t } = useTranslation(['community', 'common']);
-  const confirm = useConfirm();
+  const { t } = useTranslation('community');
+  const confirmDiscard = useConfirmDiscard();
   const { showMessage } = useToast();
   const report = useSubmitReport(subject);
   const { control, handleSubmit, getValues } = useForm({
@@ -44,15 +44,7 @@ function ReportForm({ subject, onClose }: ReportSheetProps & { subject: ReportSu
   );
 
   async function closeAfterAsking() {
-    const canClose =
-      getValues('details').trim() === '' ||
-      (await confirm({
-        title: t('common:discard.title'),
-        confirmLabel: t('common:discard.confirm'),
-        cancelLabel: t('common:discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (getValues('details').trim() === '' || (await confirmDiscard())) onClose();
   }
 
   return (

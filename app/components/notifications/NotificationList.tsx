@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNotifications } from '../../hooks/notifications/useNotifications';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
-import { EmptyState } from '../common';
-import { PagedList } from '../common/PagedList';
+import { EmptyState, PagedList } from '../common';
 import { NotificationRow } from './NotificationRow';
 import { PushPermissionBanner } from './PushPermissionBanner';
 

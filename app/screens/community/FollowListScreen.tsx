@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, SegmentedControl } from '../../components/common';
-import { PagedList } from '../../components/common/PagedList';
+import { EmptyState, PagedList, Screen, SegmentedControl } from '../../components/common';
 import { FollowButton } from '../../components/community/FollowButton';
 import { PlayerRow } from '../../components/community/PlayerRow';
 import { RemoveFollowerButton } from '../../components/community/RemoveFollowerButton';

@@ -66,7 +66,7 @@ test('the empty feed leads to a player whose matches then fill it', async () => 
     await screen.findByLabelText('Search by username'),
     ` @${friend.username.toUpperCase()}`,
   );
-  fireEvent.press(await screen.findByRole('button', { name: 'Follow Riverside', disabled: false }));
+  await pressButton('Follow Riverside');
   await pressButton('Back');
 
   expect(await findButton(POST_LABEL)).toBeOnTheScreen();

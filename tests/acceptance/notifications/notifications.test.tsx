@@ -55,6 +55,25 @@ describe('the list', () => {
     expect(await screen.findByText('This match is gone')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['leagueHandedOver', 'This league isn’t available'],
+    ['resultReported', 'This fixture isn’t available'],
+    ['leagueInvite', 'No leagues yet'],
+  ] as const)('opens %s of a deleted league with "%s"', async (type, expectedText) => {
+    await openWithNotification({
+      ...getUsers(),
+      type,
+      leagueId: 'deleted',
+      leagueName: 'City League',
+      fixtureId: 'deleted',
+    });
+
+    await pressButton(/^Notifications/);
+    await pressButton(/^Unread, Riverside .*City League/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('clears the badge when all are marked as read', async () => {
     await openWithNotification();
     await pressButton(/^Notifications/);
@@ -91,7 +110,7 @@ describe('alerts', () => {
     await openWithNotification();
     await pressButton(/^Notifications/);
     await pressButton(/started following you/);
-    await screen.findByRole('button', { name: 'Follow Riverside', disabled: false });
+    await findButton('Follow Riverside');
     expect(getPushState().promptCount).toBe(0);
 
     await pressButton('Follow Riverside');
