@@ -17,7 +17,7 @@ export function ProfileCard() {
       <View style={styles.row}>
         <Avatar name={displayName} size={56} background="accent" color="onAccent" />
         <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={1}>
             {displayName ?? t('settings.guest')}
           </Text>
           <Text variant="secondary" color="textMuted">

@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FeatureList } from '../../components/account/FeatureList';
 import { SignInButtons } from '../../components/account/SignInButtons';
 import { CourtDrawing, Screen } from '../../components/common';
 
+/** Of the window's height, so that the drawing shrinks on a short phone. */
+const DRAWING_WIDTH_RATIO = 0.33;
+
 export function SignInScreen() {
   const { t } = useTranslation('account');
+  const { height } = useWindowDimensions();
   return (
     <Screen title={t('signIn.action')} footer={<SignInButtons />}>
       <View style={styles.drawing}>
-        <CourtDrawing width={240} />
+        <CourtDrawing width={height * DRAWING_WIDTH_RATIO} />
       </View>
       <FeatureList
         features={[
@@ -26,4 +30,6 @@ export function SignInScreen() {
   );
 }
 
-const styles = StyleSheet.create({ drawing: { alignItems: 'center', paddingVertical: 8 } });
+const styles = StyleSheet.create({
+  drawing: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

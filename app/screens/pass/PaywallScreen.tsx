@@ -27,18 +27,7 @@ export function PaywallScreen() {
   const openSignIn = () => navigation.navigate('SignIn');
   usePaywallExit();
 
-  function renderOffers() {
-    if (offer) {
-      return (
-        <OfferList
-          offers={offers}
-          selectedProduct={offer.product}
-          isDisabled={request.isPending}
-          onSelect={setSelectedProduct}
-        />
-      );
-    }
-    if (isFetching) return <Skeleton rowCount={3} cardHeight={62} />;
+  function renderStoreProblem() {
     if (isError) {
       return (
         <EmptyState
@@ -83,6 +72,7 @@ export function PaywallScreen() {
 
   return (
     <Screen title={t('name')} footer={renderFooter()}>
+      {!offer && !isFetching && renderStoreProblem()}
       <PassHero
         headline={
           remainingFreeMatchCount === 0
@@ -90,7 +80,15 @@ export function PaywallScreen() {
             : t('headline.default')
         }
       />
-      {renderOffers()}
+      {offer && (
+        <OfferList
+          offers={offers}
+          selectedProduct={offer.product}
+          isDisabled={request.isPending}
+          onSelect={setSelectedProduct}
+        />
+      )}
+      {!offer && isFetching && <Skeleton rowCount={3} cardHeight={62} />}
       <Text variant="secondary" color="textMuted" align="center">
         {offer &&
           `${offer.product === 'lifetime' ? t('terms.lifetime') : t('terms.subscription')} `}
