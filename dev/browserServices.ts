@@ -6,7 +6,13 @@ import { createEmulatorBackend, signInAsUser } from './emulatorBackend';
 import { createStandInServices } from './services';
 import { createCoreStandIns } from './services/core';
 
+/** react-native-web ignores `thumbColor` on a switch that is on, and draws it teal. */
+const PREVIEW_STYLE =
+  'div:has(> input[role="switch"]) > div:nth-child(2) { background: white !important }';
+
 export function createDevServices(): DevAppProps {
+  document.head.insertAdjacentHTML('beforeend', `<style>${PREVIEW_STYLE}</style>`);
+
   const backend = createEmulatorBackend({ appName: 'dev', persistence: browserLocalPersistence });
   const standIns = createStandInServices(
     createCoreStandIns({ backend, storage: AsyncStorage, languageTags: navigator.languages }),

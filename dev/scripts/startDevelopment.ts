@@ -13,7 +13,8 @@ function printInstructions(isLan: boolean): void {
 Rallyline is starting.
   Browser preview  http://localhost:${PORTS.metro}
   Phone            ${phoneHint}
-                   (make one with "npx expo run:ios --device" or "npx expo run:android --device")
+                   (make one in a second terminal: "npx expo run:ios --device --no-bundler",
+                   or the same with run:android)
   Sample accounts  open the DEV tab at the edge of the app
   Sign-in mail     is printed here
   Function logs    ${EMULATOR_LOG_PATH}
