@@ -1,9 +1,7 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import type { CoreServices } from '../core';
-import { appleSignIn } from './appleSignIn';
+import { createPlatformSignIn } from './createPlatformSignIn';
 import { fileExporter, type FileExporter } from './fileExporter';
-import { createGoogleSignIn } from './googleSignIn';
 import type { PlatformSignIn } from './platformSignIn';
 
 export interface AccountServices {
@@ -14,8 +12,7 @@ export interface AccountServices {
 
 export function createAccountServices({ environment }: CoreServices): AccountServices {
   return {
-    platformSignIn:
-      Platform.OS === 'ios' ? appleSignIn : createGoogleSignIn(environment.googleWebClientId),
+    platformSignIn: createPlatformSignIn(environment),
     fileExporter,
     appVersion: Constants.expoConfig?.version ?? '',
   };

@@ -38,7 +38,7 @@ function AppleButton({ label, onPress }: PlatformSignInButtonProps) {
   );
 }
 
-export const appleSignIn: PlatformSignIn = {
+const appleSignIn: PlatformSignIn = {
   provider: 'apple',
   Button: AppleButton,
   async requestCredential() {
@@ -58,6 +58,10 @@ export const appleSignIn: PlatformSignIn = {
     return result && z.string().parse(result.authorizationCode);
   },
 };
+
+export function createPlatformSignIn(): PlatformSignIn {
+  return appleSignIn;
+}
 
 const styles = StyleSheet.create({
   button: { height: 52 },

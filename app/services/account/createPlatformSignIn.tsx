@@ -1,6 +1,7 @@
 import { GoogleSignin, GoogleSigninButton } from '@react-native-google-signin/google-signin';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import type { Environment } from '../../config/environment';
 import type { PlatformSignIn, PlatformSignInButtonProps } from './platformSignIn';
 
 function GoogleButton({ label, onPress }: PlatformSignInButtonProps) {
@@ -14,12 +15,13 @@ function GoogleButton({ label, onPress }: PlatformSignInButtonProps) {
   );
 }
 
-export function createGoogleSignIn(webClientId: string): PlatformSignIn {
+/** Android's sign-in. iOS has its own file, so that its build does not link Google's SDK. */
+export function createPlatformSignIn({ googleWebClientId }: Environment): PlatformSignIn {
   return {
     provider: 'google',
     Button: GoogleButton,
     async requestCredential() {
-      GoogleSignin.configure({ webClientId });
+      GoogleSignin.configure({ webClientId: googleWebClientId });
       await GoogleSignin.hasPlayServices();
       // Without this, Google skips its account chooser and returns the previous account.
       await GoogleSignin.signOut();

@@ -1,0 +1,1 @@
+export type PassParams = { Paywall: undefined };
