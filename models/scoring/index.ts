@@ -4,11 +4,8 @@ export { MatchRuleError, type MatchRuleCode } from './errors';
 export { createEmptyLineup, getSlotAtPosition, getStartingLineup, isLineupEmpty } from './lineups';
 export {
   createMatchLog,
-  findDuplicateNumber,
-  lineupSchema,
   matchFormatSchema,
   matchSetupSchema,
-  playerNumberSchema,
   swapLogTeams,
   type Lineup,
   type MatchFormat,
@@ -19,20 +16,11 @@ export {
   deriveMatchState,
   getRemainingMs,
   matchStatusSchema,
-  type MatchAction,
   type MatchState,
-  type MatchStatus,
   type MatchTimer,
 } from './matchState';
-export { computeRallyStats, deriveRallies, type Rally, type RallyStats } from './rallies';
-export {
-  BREAK_DURATION_MS,
-  MAX_RALLY_COUNT,
-  SIDE_CHANGE_POINTS,
-  SLOT_COUNT,
-  TIMEOUT_DURATION_MS,
-  TIMEOUTS_PER_SET,
-} from './rules';
+export { computeRallyStats, deriveRallies, type Rally } from './rallies';
+export { MAX_RALLY_COUNT, SIDE_CHANGE_POINTS, TIMEOUTS_PER_SET } from './rules';
 export { getFirstServer } from './serve';
 export {
   getDecidingSetIndex,

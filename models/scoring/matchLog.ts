@@ -26,7 +26,7 @@ export const slotSchema = z.int().min(1).max(SLOT_COUNT);
 export const playerNumberSchema = z.int().min(0).max(MAX_PLAYER_NUMBER);
 
 /** Returns the first shirt number that `lineup` holds twice, or null. */
-export function findDuplicateNumber(lineup: readonly (number | null)[]): number | null {
+function findDuplicateNumber(lineup: readonly (number | null)[]): number | null {
   return lineup.find((value, index) => value !== null && lineup.indexOf(value) < index) ?? null;
 }
 

@@ -1,9 +1,12 @@
+import { buildMatchView } from '../matches/testing';
 import {
   createMatchStart,
   createNewMatchForm,
+  createRematchForm,
   getRecentOpponents,
   newMatchFormSchema,
 } from './newMatchForm';
+import { applyInputs, createLogWithSets } from './testing';
 
 const DEFAULT_NAMES = { A: 'Home', B: 'Away' };
 const BLANK_FORM = createNewMatchForm(undefined);
@@ -41,4 +44,24 @@ test('lists each recent opponent once, whatever the case or accents', () => {
   const matches = ['Étoile', 'Away', 'etoile', 'Old Town'].map((teamBName) => ({ teamBName }));
 
   expect(getRecentOpponents(matches, 'Away')).toEqual(['Étoile', 'Old Town']);
+});
+
+test('a rematch repeats the opponent, their line-up, the format and the venue', () => {
+  const log = applyInputs(createLogWithSets([], { format: 'bo5' }), {
+    type: 'setLineup',
+    setIndex: 1,
+    team: 'B',
+    lineup: [4, null, null, null, null, 9],
+  });
+
+  const form = createRematchForm(
+    buildMatchView({ log, teamBName: 'Old Town', venueText: 'Harbour Hall' }),
+  );
+
+  expect(form).toMatchObject({
+    teamBName: 'Old Town',
+    format: 'bo5',
+    venue: { text: 'Harbour Hall' },
+    lineups: { B: ['4', '', '', '', '', '9'] },
+  });
 });

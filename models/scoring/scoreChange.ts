@@ -1,6 +1,6 @@
 import type { MatchLog } from './matchLog';
 
-export type ScoreChange = 'rally' | 'correction' | 'timeout';
+type ScoreChange = 'rally' | 'correction' | 'timeout';
 
 /** Classifies the step from `previousLog` to `log`; null if an umpire would not call it. */
 export function getScoreChange(previousLog: MatchLog, log: MatchLog): ScoreChange | null {

@@ -19,22 +19,23 @@ interface BoardActionsProps {
 /** The actions at the foot of the board, for the phone's role and the match's status. */
 export function BoardActions({ board, isStacked }: BoardActionsProps) {
   const { t } = useTranslation('scoring');
-  const { isVoiceEnabled, setVoiceEnabled } = useVoiceSetting();
-  const { canShare, openShare, openSummary, pauseMatch } = useScoreboardNavigation(board);
+  const { openSummary } = useScoreboardNavigation(board);
   const { match, state, isScorer, sendCommand } = board;
   const fillStyle = !isStacked && styles.fill;
 
-  if (!isScorer) {
+  if (!match.isController) {
     if (state.status === 'finished')
       return <Button label={t('board.summary')} onPress={openSummary} style={fillStyle} />;
-    // While the watch scores for this phone, its banner says so and offers Take over.
-    return match.isController ? null : (
+    return (
       <>
         <ScorerLabel match={match} />
         <TakeOverButton match={match} />
       </>
     );
   }
+  // The watch is scoring through this phone, and its banner offers Take over.
+  if (!isScorer) return isStacked ? null : <Toolbar board={board} />;
+
   if (state.status === 'paused' || state.status === 'abandoned') {
     return (
       <Button
@@ -46,24 +47,32 @@ export function BoardActions({ board, isStacked }: BoardActionsProps) {
     );
   }
 
-  const hasToolbar = !isStacked && state.status === 'live' && !state.isSetBreak;
   return (
     <>
       <UndoButton board={board} style={fillStyle} />
       {!isStacked && state.isSetBreak && <StartSetButton board={board} style={styles.startSet} />}
-      {hasToolbar && (
-        <>
-          <ToolbarButton
-            icon={isVoiceEnabled ? 'volume-high' : 'volume-mute-outline'}
-            label={t('board.voice')}
-            isChecked={isVoiceEnabled}
-            onPress={() => setVoiceEnabled(!isVoiceEnabled)}
-          />
-          {canShare && (
-            <ToolbarButton icon="qr-code-outline" label={t('board.share')} onPress={openShare} />
-          )}
-          <ToolbarButton icon="pause" label={t('board.pause')} onPress={pauseMatch} />
-        </>
+      {!isStacked && !state.isSetBreak && <Toolbar board={board} />}
+    </>
+  );
+}
+
+function Toolbar({ board }: Pick<BoardActionsProps, 'board'>) {
+  const { t } = useTranslation('scoring');
+  const { isVoiceEnabled, setVoiceEnabled } = useVoiceSetting();
+  const { canShare, openShare, pauseMatch } = useScoreboardNavigation(board);
+  return (
+    <>
+      <ToolbarButton
+        icon={isVoiceEnabled ? 'volume-high' : 'volume-mute-outline'}
+        label={t('board.voice')}
+        isChecked={isVoiceEnabled}
+        onPress={() => setVoiceEnabled(!isVoiceEnabled)}
+      />
+      {canShare && (
+        <ToolbarButton icon="qr-code-outline" label={t('board.share')} onPress={openShare} />
+      )}
+      {board.canPlay && (
+        <ToolbarButton icon="pause" label={t('board.pause')} onPress={pauseMatch} />
       )}
     </>
   );

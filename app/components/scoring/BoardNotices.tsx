@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SIDE_CHANGE_POINTS } from '../../../models/scoring';
+import { shortenName } from '../../hooks/scoring/teamNames';
 import type { Scoreboard } from '../../hooks/scoring/useScoreboard';
 import { Banner } from '../common';
 import { SyncBanner } from '../matches/SyncBanner';
@@ -54,7 +55,10 @@ function PlayNotice({ board: { state, names, sideChangeNotice } }: BoardNoticesP
       tone="inverse"
       icon="swap-horizontal"
       title={t('notice.changeSides')}
-      message={t('notice.reached', { team: names[leader], points: SIDE_CHANGE_POINTS })}
+      message={t('notice.reached', {
+        team: shortenName(names[leader]),
+        points: SIDE_CHANGE_POINTS,
+      })}
       onDismiss={sideChangeNotice.dismiss}
     />
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getOpposingTeam } from '../../../models/scoring';
+import { shortenName } from '../../hooks/scoring/teamNames';
 import type { Scoreboard } from '../../hooks/scoring/useScoreboard';
 import { Text } from '../common';
 import { SyncStatusLine } from '../matches/SyncStatusLine';
@@ -27,7 +28,7 @@ export function BoardTitle({ board, isStacked }: BoardTitleProps) {
   if (state.isSetBreak) {
     const leader = setsWon.A >= setsWon.B ? 'A' : 'B';
     const standing = {
-      team: names[leader],
+      team: shortenName(names[leader]),
       won: setsWon[leader],
       lost: setsWon[getOpposingTeam(leader)],
     };
@@ -38,8 +39,7 @@ export function BoardTitle({ board, isStacked }: BoardTitleProps) {
           variant="secondary"
           color="textMuted"
           align="center"
-          numberOfLines={1}
-          ellipsizeMode="middle"
+          numberOfLines={2}
           style={styles.line}
         >
           {setsWon.A === setsWon.B ? t('setBreak.level', standing) : t('setBreak.lead', standing)}

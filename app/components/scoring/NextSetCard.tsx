@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getStartingLineup, isLineupEmpty, TEAMS } from '../../../models/scoring';
+import { shortenName } from '../../hooks/scoring/teamNames';
 import type { Scoreboard } from '../../hooks/scoring/useScoreboard';
 import { Card, Divider, ListGroup, ListRow, Text, type IconName } from '../common';
 import { TeamChoice } from './TeamChoice';
@@ -54,14 +55,14 @@ export function NextSetCard({ board }: NextSetCardProps) {
               icon="arrow-redo-outline"
               title={
                 servingTeam
-                  ? t('setBreak.servesFirst', { team: names[servingTeam] })
+                  ? t('setBreak.servesFirst', { team: shortenName(names[servingTeam]) })
                   : t('setBreak.awaitingToss')
               }
             />
           )}
           <ActionRow
             icon="swap-horizontal"
-            title={t('setBreak.onTheLeft', { team: names[sides[0]] })}
+            title={t('setBreak.onTheLeft', { team: shortenName(names[sides[0]]) })}
             actionLabel={t('setBreak.swap')}
             onPress={swapSides}
           />

@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   panels: { flex: 1, flexDirection: 'row', gap: 8 },
   setBreak: { flexGrow: 1, justifyContent: 'space-evenly', gap: 8 },
-  actions: { minHeight: 64 },
+  actions: { minHeight: 64, justifyContent: 'center' },
 });

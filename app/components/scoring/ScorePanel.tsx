@@ -10,6 +10,7 @@ import { ScoreDigits } from './ScoreDigits';
 import { TEAM_COLORS } from './teamColors';
 
 const COMPACT_HEIGHT = 260;
+const NARROW_WIDTH = 170;
 const PANEL_PADDING = 8;
 
 interface ScorePanelProps {
@@ -100,8 +101,8 @@ export function ScorePanel({
             <Ball size={isCompact ? 16 : 20} color="white" seamWidth={6} />
           )}
           <Text
-            variant="bodyStrong"
-            size={size.width < 160 ? 13 : 16}
+            variant={size.width < NARROW_WIDTH ? 'heading' : 'bodyStrong'}
+            size={15}
             color="white"
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -64,9 +64,11 @@ export function TeamChoice({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  options: { flexDirection: 'row', gap: 8 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 112,
+    minWidth: 0,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,7 @@ import { Icon, Text } from '../common';
 import { TEAM_COLORS } from './teamColors';
 
 const PLACEHOLDER_ALPHA = 'C8';
+const LONG_NAME_LENGTH = 20;
 
 interface TeamNameFieldProps {
   control: Control<NewMatchFormInput, unknown, NewMatchFormOutput>;
@@ -52,7 +53,11 @@ export function TeamNameField({ control, team, defaultName }: TeamNameFieldProps
           enterKeyHint="done"
           selectTextOnFocus
           maxFontSizeMultiplier={1.3}
-          style={[styles.input, { color: colors[onFill] }]}
+          style={[
+            styles.input,
+            value.length > LONG_NAME_LENGTH && styles.longName,
+            { color: colors[onFill] },
+          ]}
         />
       </View>
       {fieldState.invalid && (
@@ -66,6 +71,7 @@ export function TeamNameField({ control, team, defaultName }: TeamNameFieldProps
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
+  longName: { fontSize: 20 },
   panel: { borderRadius: radius.large },
   labelRow: {
     position: 'absolute',
