@@ -22,7 +22,7 @@ function createScore(log: MatchLog, { language = 'en', teamName, ...context }: O
   return createLiveScore(match, {
     t,
     formatTime: (time) => `${time} ms`,
-    source: 'local',
+    source: 'phone',
     now: 1000,
     clockOffsetMs: 0,
     ...context,
@@ -61,18 +61,24 @@ test('drops a timeout that has run out', () => {
 });
 
 test.each([
-  ['local', 1_800_000],
-  ['remote', 120_000],
+  ['phone', 1_800_000],
+  ['otherPhone', 120_000],
   ['disconnected', 0],
-] as const)('marks a %s score as stale after %i ms', (source, expectedLifetimeMs) => {
+] as const)('marks a score from source %s as stale after %i ms', (source, expectedLifetimeMs) => {
   expect(createScore(createLogAtScore(1, 0), { source, now: 0 }).staleAt).toBe(expectedLifetimeMs);
+});
+
+test('keeps the watch’s score current through a set break', () => {
+  const { staleAt, countdown } = createScore(createLogAtScore(25, 20), { source: 'watch' });
+
+  expect(staleAt).toBeGreaterThan(countdown?.endsAt ?? Infinity);
 });
 
 test.each(LANGUAGES)('fits a Live Activity’s 4 KB in %s with the longest names', (language) => {
   const score = createScore(createLogAtScore(25, 20), {
     language,
     teamName: '排'.repeat(MAX_NAME_LENGTH),
-    source: 'remote',
+    source: 'otherPhone',
   });
 
   // ActivityKit encodes the props' JSON as a string inside its own JSON.

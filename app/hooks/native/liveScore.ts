@@ -10,26 +10,28 @@ import {
 import { buildAppSchemeLink } from '../../../models/sharing/links';
 import type { LiveScore, LiveScoreSide } from '../../services/native/types';
 
-/** A suspended phone misses the points that another device scores. */
-const REMOTE_SCORE_LIFETIME_MS = 120_000;
-/** A score that this phone keeps goes stale only if the app was closed or has crashed. */
-const LOCAL_SCORE_LIFETIME_MS = 1_800_000;
+/** How long a score counts as current after the app last ran, by where it comes from. */
+const LIFETIMES_MS = {
+  /** Goes stale only if the app was closed or has crashed. */
+  phone: 1_800_000,
+  /** Each point wakes the phone, but a 3-minute set break passes without one. */
+  watch: 300_000,
+  /** A suspended phone misses the points that another phone scores. */
+  otherPhone: 120_000,
+  /** Another phone scores, and this one is offline. */
+  disconnected: 0,
+};
+
+export type ScoreSource = keyof typeof LIFETIMES_MS;
 
 interface LiveScoreContext {
   t: TFunction<'native'>;
   formatTime(time: number): string;
-  /** `remote`: the watch or another phone scores. `disconnected`: its points are not arriving. */
-  source: 'local' | 'remote' | 'disconnected';
+  source: ScoreSource;
   now: number;
   /** Server time minus device time. */
   clockOffsetMs: number;
 }
-
-const LIFETIMES_MS = {
-  local: LOCAL_SCORE_LIFETIME_MS,
-  remote: REMOTE_SCORE_LIFETIME_MS,
-  disconnected: 0,
-};
 
 function getPhase(
   { isSetBreak, pointToWin }: MatchState,
@@ -72,7 +74,7 @@ export function createLiveScore(
       ? t('lockScreen.breakUntil', { time: formatTime(countdown.endsAt) })
       : phase,
     servingTeam && t('lockScreen.serving', { team: sides[servingTeam].name }),
-    source === 'remote' && t('lockScreen.updatedAt', { time: formatTime(now) }),
+    source === 'otherPhone' && t('lockScreen.updatedAt', { time: formatTime(now) }),
     source === 'disconnected' && staleLabel,
   ];
 

@@ -8,7 +8,7 @@ import { selectActiveMatch } from '../../stores/native/activeMatchStore';
 import { hasWatchControl } from '../../stores/native/relayRecord';
 import { createSerialRunner } from '../../stores/native/serialRunner';
 import { useFormatters } from '../common/useFormatters';
-import { createLiveScore } from './liveScore';
+import { createLiveScore, type ScoreSource } from './liveScore';
 
 /** Renews the stale date and clears an expired countdown while the app is running. */
 const REFRESH_INTERVAL_MS = 30_000;
@@ -28,9 +28,9 @@ export function useLiveStatus(): void {
       return match?.status === 'live' ? match : null;
     }
 
-    function getSource({ id, isController }: MatchView) {
-      if (!isController) return matches.getState().isOffline ? 'disconnected' : 'remote';
-      return hasWatchControl(watch.getState().record, id) ? 'remote' : 'local';
+    function getSource({ id, isController }: MatchView): ScoreSource {
+      if (!isController) return matches.getState().isOffline ? 'disconnected' : 'otherPhone';
+      return hasWatchControl(watch.getState().record, id) ? 'watch' : 'phone';
     }
 
     function describeContent(): string | null {

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import {
   getIsPaired,
   getIsWatchAppInstalled,
@@ -26,9 +27,20 @@ function combineSubscriptions(...unsubscribers: (() => void)[]): () => void {
 
 export const watchLink: WatchLink = {
   subscribeToStatus(listener) {
-    const reportStatus = () => void readStatus().then(listener);
-    reportStatus();
+    let lastStatus: WatchStatus | null = null;
+    async function reportStatus(): Promise<void> {
+      const status = await readStatus();
+      if (status === lastStatus) return;
+      lastStatus = status;
+      listener(status);
+    }
+
+    void reportStatus();
+    // The session reads as unpaired until it is activated, and the library has no event for that.
+    const appStateSubscription = AppState.addEventListener('change', reportStatus);
     return combineSubscriptions(
+      () => appStateSubscription.remove(),
+      watchEvents.addListener('message', reportStatus),
       watchEvents.addListener('paired', reportStatus),
       watchEvents.addListener('installed', reportStatus),
       watchEvents.addListener('reachability', reportStatus),

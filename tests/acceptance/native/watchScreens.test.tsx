@@ -54,7 +54,7 @@ describe('settings', () => {
     ['notPaired', 'No Apple Watch paired'],
     ['notInstalled', 'Watch app not installed'],
     ['connected', 'Apple Watch connected'],
-    ['outOfRange', 'Apple Watch out of range'],
+    ['outOfRange', 'Watch app closed or out of range'],
     ['unsupported', 'The watch app is for Apple Watch'],
   ])('shows the status %s', async (status, expectedText) => {
     const { simulatedWatch } = await openSettings();
