@@ -23,15 +23,18 @@ export function ParticipantRow({ match, userId, isLive }: ParticipantRowProps) {
   const { t } = useTranslation('sharing');
   const isSelf = useAccount().userId === userId;
   const { data: player } = usePublicProfile(userId);
-  const { setRole, confirmRemoval, isPending, error } = useParticipantActions(match.id, userId);
+  const { makeCoScorer, makeViewer, confirmRemoval, isPending, error } = useParticipantActions(
+    match,
+    userId,
+  );
   const role = getRole(match, userId, isLive);
   const playerName = player ? `@${player.username}` : t('participants.player');
   const name = isSelf ? t('participants.you') : playerName;
   const canManage = match.role === 'owner' && !isSelf;
   const roleAction =
     role === 'coScorer'
-      ? { label: t('participants.makeViewer'), onPress: () => setRole('viewer') }
-      : { label: t('participants.makeCoScorer'), onPress: () => setRole('coScorer') };
+      ? { label: t('participants.makeViewer'), onPress: () => makeViewer(name) }
+      : { label: t('participants.makeCoScorer'), onPress: makeCoScorer };
 
   function getSubtitle(): string {
     const isScoring = isLive && match.endedAt === null && match.controllerUserId === userId;

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { MatchDocument } from '../../../models/matches';
 import type { InviteRole, MatchInvite } from '../../../models/sharing/invites';
+import { deleteQueryResults } from '../deleteQueryResults';
 import { firestore } from '../firebase';
 
 const TOKEN_BYTE_COUNT = 16;
@@ -36,11 +37,6 @@ export function createInvite(
   return token;
 }
 
-export async function deleteInvites(query: Query): Promise<void> {
-  const { docs } = await query.get();
-  await Promise.all(docs.map((invite) => invite.ref.delete()));
-}
-
 export function deleteMatchInvites(matchId: string): Promise<void> {
-  return deleteInvites(queryMatchInvites(matchId));
+  return deleteQueryResults(queryMatchInvites(matchId));
 }

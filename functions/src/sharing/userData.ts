@@ -1,8 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { getMatchRole, matchDocumentSchema } from '../../../models/matches';
 import { matchInviteSchema } from '../../../models/sharing/invites';
+import { deleteQueryResults } from '../deleteQueryResults';
 import { firestore } from '../firebase';
-import { deleteInvites, invites } from './invites';
+import { invites } from './invites';
 import { leaveJoinedMatch } from './leaveMatch';
 
 function queryJoinedMatches(userId: string) {
@@ -34,7 +35,7 @@ export async function deleteSharingData(userId: string): Promise<void> {
     invites.where('excludedUserIds', 'array-contains', userId).get(),
   ]);
   await Promise.all([
-    deleteInvites(invites.where('ownerId', '==', userId)),
+    deleteQueryResults(invites.where('ownerId', '==', userId)),
     ...joinedMatches.docs.map((match) => leaveJoinedMatch(match.id, userId)),
     ...exclusions.docs.map((invite) =>
       invite.ref.update({ excludedUserIds: FieldValue.arrayRemove(userId) }),
