@@ -18,7 +18,7 @@ export type CourtForm = z.infer<typeof courtFormSchema>;
 export const courtFieldsSchema = courtFormSchema.extend(coordinatesSchema.shape);
 export type CourtFields = z.infer<typeof courtFieldsSchema>;
 
-/** `createdBy` is absent from saved copies, which outlive the creator's account. */
+/** `createdBy` is absent from other users' saved copies, which outlive the creator's account. */
 export const courtSchema = courtFieldsSchema.extend({
   id: idSchema,
   createdBy: idSchema.optional(),

@@ -19,5 +19,7 @@ export function writeSavedCourt(
   court: Court | null,
 ): Promise<void> {
   const reference = doc(getSavedCourtsCollection(backend, userId), courtId);
-  return court ? setDoc(reference, courtFieldsSchema.parse(court)) : deleteDoc(reference);
+  if (!court) return deleteDoc(reference);
+  const ownership = court.createdBy === userId ? { createdBy: userId } : {};
+  return setDoc(reference, { ...courtFieldsSchema.parse(court), ...ownership });
 }

@@ -41,14 +41,14 @@ export function CourtDetails({ court, distanceOrigin, onClose }: CourtDetailsPro
           label={t('directions')}
           icon="navigate"
           onPress={openDirections}
-          style={styles.fill}
+          style={styles.action}
         />
         <Button
           label={t('playHere')}
           icon="add"
           variant="secondary"
           onPress={openNewMatch}
-          style={styles.fill}
+          style={styles.action}
         />
       </View>
       {isOwnCourt ? (
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
   details: { gap: 12, paddingHorizontal: sizes.pageMargin, paddingVertical: 4 },
   row: { flexDirection: 'row', gap: 8 },
   fill: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
   minorAction: { marginTop: -8 },
 });

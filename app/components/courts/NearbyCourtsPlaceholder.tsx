@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { CourtExplorer } from '../../hooks/courts/useCourtExplorer';
 import { Banner, EmptyState, PermissionBanner, QueryContent } from '../common';
+import { EmptyCourtList } from './EmptyCourtList';
 
 interface NearbyCourtsPlaceholderProps {
   explorer: CourtExplorer;
@@ -31,7 +32,7 @@ export function NearbyCourtsPlaceholder({ explorer, onAddCourt }: NearbyCourtsPl
   return (
     <QueryContent query={nearbyCourts}>
       {() => (
-        <EmptyState
+        <EmptyCourtList
           icon="location"
           title={t('noCourts.title')}
           message={t('noCourts.message')}

@@ -12,6 +12,12 @@ const DEFAULT_RADIUS_KM = 3;
 const FRAMED_COURT_COUNT = 5;
 /** Keeps the outermost framed pin clear of the map's edge. */
 const FRAME_MARGIN = 1.15;
+/** A smaller move, as a share of the camera's radius, shows the same courts. */
+const MIN_MOVE_RATIO = 0.2;
+
+function isOffCenter(camera: MapCamera | null, center: Coordinates): boolean {
+  return camera !== null && getDistanceKm(camera.center, center) > camera.radiusKm * MIN_MOVE_RATIO;
+}
 
 /** Returns a radius around `center` that holds the nearest few of `courts`, which are sorted. */
 function getFramingRadius(center: Coordinates, courts: Court[]): number {
@@ -56,7 +62,8 @@ export function useCourtExplorer() {
     selectCourt,
     camera,
     /** Where the user has dragged the map since the camera last moved it. */
-    movedCenter: lastMove?.camera === camera ? lastMove.center : null,
+    movedCenter:
+      lastMove?.camera === camera && isOffCenter(camera, lastMove.center) ? lastMove.center : null,
     setMovedCenter: (movedCenter: Coordinates) => setLastMove({ camera, center: movedCenter }),
   };
 }

@@ -13,8 +13,8 @@ export function useUserPosition() {
     queryFn: () => location.getPosition(),
     enabled: permissionStatus === 'granted',
     // A new position moves the map, so it is read again only at the user's request.
-    refetchOnWindowFocus: (query) => query.state.data === undefined,
-    refetchOnReconnect: false,
+    staleTime: Infinity,
+    // An unchanged position is still a new object, so that the map returns to it.
     structuralSharing: false,
     gcTime: 0,
   });

@@ -23,6 +23,6 @@ export interface MapViewProps {
   markers?: MapMarker[];
   userPosition: Coordinates | null;
   onMarkerPress?(id: string): void;
-  /** Called when the user has moved the map. */
+  /** Called when the map comes to rest, possibly also after a move to `camera`. */
   onMove(center: Coordinates): void;
 }

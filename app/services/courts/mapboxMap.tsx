@@ -28,22 +28,14 @@ export function createMapboxMap(accessToken: string): ComponentType<MapViewProps
     onMove,
   }: MapViewProps) {
     const mapRef = useRef<MapView>(null);
-    // Apple Maps does not report whether a region change came from a gesture.
-    const isUserMoving = useRef(false);
     const styleId = useColorScheme() === 'dark' ? 'dark-v11' : 'streets-v12';
 
     useEffect(() => {
-      isUserMoving.current = false;
       mapRef.current?.animateToRegion(convertToRegion(camera));
     }, [camera]);
 
     return (
-      <View
-        style={StyleSheet.absoluteFill}
-        onTouchStart={() => {
-          isUserMoving.current = true;
-        }}
-      >
+      <View style={StyleSheet.absoluteFill}>
         <MapView
           ref={mapRef}
           style={StyleSheet.absoluteFill}
@@ -55,9 +47,9 @@ export function createMapboxMap(accessToken: string): ComponentType<MapViewProps
           pitchEnabled={false}
           toolbarEnabled={false}
           moveOnMarkerPress={false}
-          onRegionChangeComplete={({ latitude, longitude }, { isGesture }) => {
-            if (isGesture ?? isUserMoving.current) onMove({ lat: latitude, lon: longitude });
-          }}
+          onRegionChangeComplete={({ latitude, longitude }) =>
+            onMove({ lat: latitude, lon: longitude })
+          }
         >
           <UrlTile
             key={styleId}

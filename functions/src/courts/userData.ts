@@ -1,23 +1,28 @@
-import type { QuerySnapshot } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
+import { deleteQueryResults } from '../deleteQueryResults';
 import { firestore } from '../firebase';
 
-function readCourts(userId: string): Promise<[added: QuerySnapshot, saved: QuerySnapshot]> {
-  return Promise.all([
-    firestore.collection('courts').where('createdBy', '==', userId).get(),
-    firestore.collection(`profiles/${userId}/savedCourts`).get(),
-  ]);
+function queryAddedCourts(userId: string): Query {
+  return firestore.collection('courts').where('createdBy', '==', userId);
 }
 
-function listCourts({ docs }: QuerySnapshot) {
+function querySavedCourts(userId: string): Query {
+  return firestore.collection(`profiles/${userId}/savedCourts`);
+}
+
+async function listCourts(query: Query) {
+  const { docs } = await query.get();
   return docs.map((court) => ({ id: court.id, ...court.data() }));
 }
 
 export async function exportCourtsData(userId: string): Promise<Record<string, unknown>> {
-  const [added, saved] = await readCourts(userId);
-  return { addedCourts: listCourts(added), savedCourts: listCourts(saved) };
+  return {
+    addedCourts: await listCourts(queryAddedCourts(userId)),
+    savedCourts: await listCourts(querySavedCourts(userId)),
+  };
 }
 
 export async function deleteCourtsData(userId: string): Promise<void> {
-  const [added, saved] = await readCourts(userId);
-  await Promise.all([...added.docs, ...saved.docs].map((court) => court.ref.delete()));
+  await deleteQueryResults(queryAddedCourts(userId));
+  await deleteQueryResults(querySavedCourts(userId));
 }
