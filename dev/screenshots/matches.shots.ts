@@ -29,11 +29,18 @@ const LOG = createLogWithSets(
 
 test.beforeEach(({ expectedConsoleMessages }) => {
   expectedConsoleMessages.push(
-    /ERR_INTERNET_DISCONNECTED|ERR_NAME_NOT_RESOLVED/,
-    /@firebase\/firestore/,
+    /ERR_INTERNET_DISCONNECTED/,
+
     /status of 4\d\d/,
   );
 });
+
+/** Leaves Firestore's stream open: the emulator queues messages for a cut one until it stalls. */
+async function setOnline(page: Page, isOnline: boolean): Promise<void> {
+  if (isOnline) await page.unroute('**/syncMatch');
+  else await page.route('**/syncMatch', (route) => route.abort('internetdisconnected'));
+  await page.evaluate((value) => window.standIns.network.setConnected(value), isOnline);
+}
 
 async function openMatch(page: Page, t: TFunction, matchId: string): Promise<void> {
   await expect(getControl(page, t('home:newMatch'))).toBeVisible();
@@ -59,7 +66,7 @@ async function scoreOffline(
   await openMatch(page, t, match.id);
   await getControl(page, t('matches:takeOver')).click();
   await expect(getControl(page, t('matches:takeOver'))).toBeHidden();
-  await page.context().setOffline(true);
+  await setOnline(page, false);
   for (const team of [match.teamAName, match.teamBName, match.teamAName])
     await page.getByLabel(t('scoring:board.addPoint', { team })).click();
   return (await readMatch(match.id))!;
@@ -80,7 +87,7 @@ test('conflict', async ({ openPhone, capture, t }) => {
     ...createMatchScore(addRallies(LOG, 'AB'), 0),
     updatedAt: Date.now(),
   });
-  await page.context().setOffline(false);
+  await setOnline(page, true);
   await expect(getText(page, t('matches:conflict.title'))).toBeVisible();
   await capture(page, 'matches-conflict');
 
@@ -94,7 +101,7 @@ test('conflict', async ({ openPhone, capture, t }) => {
   await getControl(page, t('matches:conflict.useOtherPhone')).click();
   await capture(page, 'matches-taken-over');
 
-  await page.context().setOffline(true);
+  await setOnline(page, false);
   await capture(page, 'matches-viewer-offline');
 });
 
@@ -112,7 +119,7 @@ test('withdrawn co-scorer', async ({ openPhone, capture, t }) => {
     ...transferControl(match, { ...OTHER_SCORER, userId: ownerId }),
     coScorerIds: [],
   });
-  await page.context().setOffline(false);
+  await setOnline(page, true);
   await expect(getText(page, t('matches:conflict.withdrawnMessage'))).toBeVisible();
   await capture(page, 'matches-withdrawn');
 });
@@ -127,12 +134,15 @@ test('removed co-scorer', async ({ openPhone, capture, t }) => {
     coScorerIds: [userId],
   });
   await getMatchReference(match.id).update({ participantIds: [], coScorerIds: [] });
-  await page.context().setOffline(false);
+  await setOnline(page, true);
   await expect(getText(page, t('matches:refused.not-participant'))).toBeVisible();
   await capture(page, 'matches-removed');
 
-  await getControl(page, t('dismiss')).click();
   await getControl(page, t('discard.confirm')).click();
+  await page
+    .getByTestId('dialog')
+    .getByRole('button', { name: t('discard.confirm') })
+    .click();
   await expect(getText(page, t('matches:unavailable.title'))).toBeVisible();
   await capture(page, 'matches-unavailable');
 });
@@ -141,10 +151,10 @@ test('refusal and storage failure', async ({ openPhone, capture, t }) => {
   const { userId } = await createTestAccount();
   const page = await openPhone(userId);
   await getControl(page, t('home:newMatch')).click();
-  await page.context().setOffline(true);
+  await setOnline(page, false);
   await getControl(page, t('scoring:newMatch.start')).click();
   await getProfileReference(userId).update({ matchesStarted: 2 });
-  await page.context().setOffline(false);
+  await setOnline(page, true);
   await expect(getText(page, t('matches:refused.free-limit'))).toBeVisible();
   await capture(page, 'matches-refused');
 
@@ -169,5 +179,6 @@ test('unreadable record', async ({ openPhone, capture, t }) => {
   );
   await page.reload();
   await expect(getText(page, t('matches:unreadable.message'))).toBeVisible();
+  await expect(getText(page, t('home:empty.title'))).toBeVisible();
   await capture(page, 'matches-unreadable');
 });

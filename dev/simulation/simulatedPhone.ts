@@ -65,10 +65,7 @@ export class SimulatedPhone {
     const [record, view] = [this.getMatchRecord(), this.getView()];
     if (!record?.outbox || (view?.sync.status !== 'conflict' && view?.sync.status !== 'refused'))
       return;
-    if (view.sync.status === 'refused' && prefersLocal) {
-      this.record = { ...record, refusal: null };
-      return;
-    }
+    if (view.sync.status === 'refused' && prefersLocal) return;
     this.unpersistedWaivers.push(...record.outbox.commands.map(({ id }) => id));
     if (view.sync.status === 'conflict' && prefersLocal && view.canScore) {
       const header = createCommand({ type: 'skipBreak' }, { deviceId: this.scorer.deviceId });

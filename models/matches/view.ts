@@ -11,6 +11,11 @@ export const REFUSAL_REASONS = [
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
+/** Returns whether `reason` means that the user may no longer score the match. */
+export function isAccessRefusal(reason: RefusalReason | null): boolean {
+  return reason === 'not-scorer' || reason === 'not-participant';
+}
+
 export type SyncState =
   /** A guest's match. */
   | { status: 'deviceOnly' }

@@ -155,3 +155,9 @@ test('keeps scoring, but sends nothing, after a refusal for the free limit', () 
 
   expect([getView(record).isController, createSyncRequest(record, OWNER)]).toEqual([true, null]);
 });
+
+test('sends a refused outbox again once a snapshot shows that the user may score', () => {
+  const record: MatchRecord = { ...scoreRallies('A'), refusal: 'not-scorer' };
+
+  expect(createSyncRequest(receiveDocument(record, MATCH, OWNER), OWNER)?.commands).toHaveLength(1);
+});

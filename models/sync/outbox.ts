@@ -1,6 +1,7 @@
 import {
   advanceScore,
   canScoreMatch,
+  isAccessRefusal,
   isControlledBy,
   matchInfoSchema,
   newMatchSchema,
@@ -31,7 +32,7 @@ export function hasConflict({ outbox, serverScore }: MatchRecord, scorer: Scorer
 
 export function canApplyCommands(record: MatchRecord, scorer: Scorer): boolean {
   if (!canScoreMatch(record.info, scorer.userId)) return false;
-  if (record.refusal === 'not-scorer' || record.refusal === 'not-participant') return false;
+  if (isAccessRefusal(record.refusal)) return false;
   return record.outbox ? !hasConflict(record, scorer) : isControlledBy(record.serverScore, scorer);
 }
 
@@ -109,6 +110,8 @@ export function receiveDocument(
 ): MatchRecord {
   const scored = receiveScore(record, match, scorer);
   const info = matchInfoSchema.parse(match);
+  const hasRegainedAccess = isAccessRefusal(scored.refusal) && canScoreMatch(info, scorer.userId);
+  if (hasRegainedAccess) return { ...scored, info, refusal: null };
   return JSON.stringify(info) === JSON.stringify(record.info) ? scored : { ...scored, info };
 }
 

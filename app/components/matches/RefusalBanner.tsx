@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { RefusalReason } from '../../../models/matches';
+import { isAccessRefusal, type RefusalReason } from '../../../models/matches';
 import { useConfirm } from '../../hooks/common/useConfirm';
 import { useMatchActions } from '../../hooks/matches/useMatchActions';
 import { usePass } from '../../hooks/pass/usePass';
@@ -19,7 +19,6 @@ export function RefusalBanner({ matchId, reason }: RefusalBannerProps) {
   const confirm = useConfirm();
   const retry = () => retryUpload(matchId);
   const needsPass = reason === 'free-limit' && !hasPass;
-  const hasLostAccess = reason === 'not-scorer' || reason === 'not-participant';
 
   async function discardAfterConfirmation() {
     const isConfirmed = await confirm({
@@ -31,6 +30,17 @@ export function RefusalBanner({ matchId, reason }: RefusalBannerProps) {
     if (isConfirmed) discardLocalScore(matchId);
   }
 
+  if (isAccessRefusal(reason)) {
+    const action = { label: t('common:discard.confirm'), onPress: discardAfterConfirmation };
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        tone="accent"
+        title={t(`refused.${reason}`)}
+        action={action}
+      />
+    );
+  }
   return (
     <Banner
       icon="cloud-offline-outline"
@@ -42,7 +52,6 @@ export function RefusalBanner({ matchId, reason }: RefusalBannerProps) {
           ? { label: t('pass:free.seePass'), onPress: () => requirePass(retry) }
           : { label: t('common:retry'), onPress: retry }
       }
-      onDismiss={hasLostAccess ? discardAfterConfirmation : undefined}
     />
   );
 }

@@ -14,9 +14,9 @@ interface SyncBannerProps {
 
 /** Shows the most urgent problem with saving or syncing, or nothing. */
 export function SyncBanner({ match }: SyncBannerProps) {
-  const { t } = useTranslation(['matches', 'common']);
+  const { t } = useTranslation('matches');
   const isScreenFocused = useIsFocused();
-  const { refresh, dismissLostControl, dismissUnreadable } = useMatchActions();
+  const { dismissLostControl, dismissUnreadable } = useMatchActions();
   const storageFailure = useMatchStore((state) => state.storageFailure);
   const unreadableCount = useMatchStore((state) => state.unreadableCount);
   const isOffline = useMatchStore((state) => state.isOffline);
@@ -30,7 +30,6 @@ export function SyncBanner({ match }: SyncBannerProps) {
         tone="danger"
         title={t(`storage.${storageFailure}.title`)}
         message={t(`storage.${storageFailure}.message`)}
-        action={{ label: t('common:retry'), onPress: refresh }}
       />
     );
   }

@@ -215,7 +215,7 @@ describe('a co-scorer who scored offline', () => {
     setOnline(true);
     await screen.findByText('You’re no longer in this match.');
 
-    await pressButton('Dismiss');
+    await pressButton('Discard');
     await answerDialog('Discard');
 
     expect(await screen.findByText('This match isn’t available')).toBeOnTheScreen();
