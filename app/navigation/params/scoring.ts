@@ -1,0 +1,10 @@
+export type ScoringParams = {
+  NewMatch:
+    | {
+        fixture?: { leagueId: string; fixtureId: string };
+        rematchOf?: string;
+        court?: { id: string; name: string };
+      }
+    | undefined;
+  LiveMatch: { matchId: string };
+};
