@@ -18,12 +18,16 @@ test('league in play', async ({ openPhone, capture, t }) => {
   const page = await openPhone(SAMPLE_ACCOUNTS.harbour.userId);
   await openTab(page, 'Leagues');
   await expect(getControl(page, /^City League.*2/)).toBeVisible();
+  await expect(getText(page, '1038')).toBeVisible();
   await capture(page, 'leagues-list');
   await page
     .getByRole('button', { name: /^City League/ })
     .first()
     .click();
   await expect(getControl(page, /^1\. North Stars/)).toBeVisible();
+  await expect(
+    getText(page, t('leagues:roundProgress', { round: 5, roundCount: 10 })),
+  ).toBeVisible();
   await capture(page, 'leagues-standings');
   await getControl(page, /^1\. North Stars/).click();
   await capture(page, 'leagues-team-record');
@@ -128,6 +132,7 @@ test('long names and results', async ({ openPhone, capture, t }) => {
   await openTab(page, 'Leagues');
   await getControl(page, /^Bezirksoberliga/).click();
   await expect(getControl(page, /^1\. Gazi/)).toBeVisible();
+  await expect(getText(page, t('leagues:status.disputed'))).toBeVisible();
   await capture(page, 'leagues-disputed');
   await page.getByRole('button', { name: t('common:more'), exact: true }).click();
   await getControl(page, t('leagues:roundRobin.title')).click();
@@ -156,7 +161,7 @@ test('long names and results', async ({ openPhone, capture, t }) => {
   await capture(page, 'leagues-fixture-waiting');
 });
 
-test('large table', async ({ openPhone, capture }) => {
+test('large table', async ({ openPhone, capture, t }) => {
   const user = await createTestAccount({ displayName: LONG_NAME });
   const others = Array.from({ length: 15 }, (_, index) => ({
     userId: `${user.userId}-${index}`,
@@ -174,6 +179,7 @@ test('large table', async ({ openPhone, capture }) => {
   await openTab(page, 'Leagues');
   await getControl(page, /^Regional League/).click();
   await expect(getControl(page, /Division Team 1,/)).toBeVisible();
+  await expect(getText(page, t('leagues:finalTable'))).toBeVisible();
   await capture(page, 'leagues-final-table');
 });
 

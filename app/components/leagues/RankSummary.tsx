@@ -6,16 +6,20 @@ import { useFormatters } from '../../hooks/common/useFormatters';
 import { Text } from '../common';
 
 interface RankSummaryProps {
-  member: RankedMember;
+  /** Undefined until it has loaded. */
+  member: RankedMember | undefined;
 }
 
-export function RankSummary({ member: { rank, rating, record } }: RankSummaryProps) {
+export function RankSummary({ member }: RankSummaryProps) {
   const { t } = useTranslation('leagues');
   const { formatNumber } = useFormatters();
   const figures = [
-    { label: t('world.rank'), value: `#${formatNumber(rank)}` },
-    { label: t('world.rating'), value: String(rating) },
-    { label: t('world.record'), value: `${record.winCount}–${record.lossCount}` },
+    { label: t('world.rank'), value: member && `#${formatNumber(member.rank)}` },
+    { label: t('world.rating'), value: member?.rating },
+    {
+      label: t('world.record'),
+      value: member && `${member.record.winCount}–${member.record.lossCount}`,
+    },
   ];
   return (
     <View style={styles.row}>
@@ -28,7 +32,7 @@ export function RankSummary({ member: { rank, rating, record } }: RankSummaryPro
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
           >
-            {value}
+            {value ?? '–'}
           </Text>
           <Text variant="secondary" color="textMuted">
             {label}

@@ -81,7 +81,8 @@ export function TableRow({ member, columns, isOwn, onPress }: TableRowProps) {
         <Text
           variant={member.teamName ? 'bodyStrong' : 'body'}
           color={member.teamName ? color : 'textMuted'}
-          numberOfLines={2}
+          numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.teamName}
         >

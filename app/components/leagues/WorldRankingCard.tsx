@@ -30,7 +30,7 @@ export function WorldRankingCard() {
           </Text>
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </View>
-        {member ? (
+        {member !== null ? (
           <RankSummary member={member} />
         ) : (
           <Text color="textMuted">{t('world.pitch', { rating: INITIAL_RATING })}</Text>

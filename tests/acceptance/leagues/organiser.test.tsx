@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { writeLeague } from '../../../dev/seed/leagueWriter';
 import { getFixture, writeFixtureLeague } from '../../support/leagues';
 import { pressButton } from '../../support/renderApp';
@@ -110,7 +110,7 @@ test('after handing over, the former organiser can leave', async () => {
   await openCityLeague(organiser);
 
   await chooseMenuAction('Hand over league');
-  await pressButton('Old Town');
+  await userEvent.press(await screen.findByLabelText('Old Town'));
   await answerDialog('Make organiser');
   await pressButton('More');
 
