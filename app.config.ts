@@ -6,11 +6,25 @@ import { LANGUAGES } from './models/language';
 import { APP_SCHEME, LINK_SEGMENTS } from './models/sharing/links';
 import { withAndroidPortraitLaunch } from './plugins/withAndroidPortraitLaunch';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
+import { withoutBackgroundFetch } from './plugins/withoutBackgroundFetch';
 import { withoutRemotePush } from './plugins/withoutRemotePush';
 
 const bundleId = process.env.APP_BUNDLE_ID || 'com.rallyline.app';
 const linkOrigin = process.env.EXPO_PUBLIC_LINK_ORIGIN;
-const linkHosts = linkOrigin ? [new URL(linkOrigin).hostname] : [];
+const linkHost = linkOrigin ? new URL(linkOrigin).hostname : null;
+
+function createAppLinkFilter(host: string) {
+  return {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: Object.values(LINK_SEGMENTS).map((segment) => ({
+      scheme: 'https',
+      host,
+      pathPrefix: `/${segment}/`,
+    })),
+  };
+}
 
 const config: ExpoConfig = {
   name: 'Rallyline',
@@ -31,7 +45,7 @@ const config: ExpoConfig = {
     // EAS numbers only the phone app by itself, and the App Store requires the watch app to match.
     buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     usesAppleSignIn: true,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...usageDescriptions.en, LSApplicationQueriesSchemes: ['instagram-stories'] },
   },
@@ -45,16 +59,7 @@ const config: ExpoConfig = {
       backgroundColor: lightColors.text,
     },
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
-    intentFilters: linkHosts.map((host) => ({
-      action: 'VIEW',
-      autoVerify: true,
-      category: ['BROWSABLE', 'DEFAULT'],
-      data: Object.values(LINK_SEGMENTS).map((segment) => ({
-        scheme: 'https',
-        host,
-        pathPrefix: `/${segment}/`,
-      })),
-    })),
+    intentFilters: linkHost ? [createAppLinkFilter(linkHost)] : undefined,
   },
   plugins: [
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
@@ -75,7 +80,8 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but App Store Connect rejects a binary that links Core Motion without it.
+        motionUsagePermission: usageDescriptions.en.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.accent }],
@@ -94,4 +100,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutRemotePush(withAndroidPortraitLaunch(withAsyncStorageSize(config)));
+export default withoutRemotePush(
+  withoutBackgroundFetch(withAndroidPortraitLaunch(withAsyncStorageSize(config))),
+);
