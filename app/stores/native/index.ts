@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import type { Services } from '../../services';
 import type { BaseStores } from '../baseStores';
 import { createPersistedStore } from '../persistedStore';
+import { createAccountSessions } from './accountSessions';
 import { advanceHistory, createActiveMatchStore } from './activeMatchStore';
 import { EMPTY_RELAY_RECORD, relayRecordSchema } from './relayRecord';
 import { startWatchRelay } from './watchRelay';
@@ -10,7 +11,7 @@ import { createWatchStore } from './watchStore';
 
 export function createNativeStores(services: Services, baseStores: BaseStores) {
   const { storage } = services;
-  const { matches, deviceData } = baseStores;
+  const { account, matches, deviceData } = baseStores;
   const activeMatch = createActiveMatchStore(storage);
   const isHealthEnabled = createPersistedStore(storage, {
     key: 'settings/health',
@@ -22,8 +23,16 @@ export function createNativeStores(services: Services, baseStores: BaseStores) {
     schema: relayRecordSchema,
     initialValue: EMPTY_RELAY_RECORD,
   });
+  const sessions = createAccountSessions(storage);
   const watch = createWatchStore(services, matches);
   const lockScreen = createStore(() => ({ isRefused: false }));
+  const reportStorageFailure = () => watch.setState({ hasStorageFailure: true });
+
+  account.subscribe((current, { userId }) => {
+    if (userId === null || userId === current.userId) return;
+    const endedAt = matches.getState().getServerTime();
+    sessions.addSession({ userId, endedAt }).catch(reportStorageFailure);
+  });
 
   deviceData.register('native', {
     async clear(userId) {
@@ -32,6 +41,7 @@ export function createNativeStores(services: Services, baseStores: BaseStores) {
       watch.setState({ record, conflicts: [] });
       await Promise.all([
         storedRecord.getState().setValue(record),
+        sessions.markDeleted(userId),
         setHistory(history.filter((entry) => entry.userId !== userId)),
       ]);
     },
@@ -42,13 +52,13 @@ export function createNativeStores(services: Services, baseStores: BaseStores) {
     const stopTracking = matches.subscribe((current, previous) => {
       const { value: history, setValue } = activeMatch.getState();
       const nextHistory = advanceHistory(history, current, previous);
-      if (nextHistory !== history)
-        setValue(nextHistory).catch(() => watch.setState({ hasStorageFailure: true }));
+      if (nextHistory !== history) setValue(nextHistory).catch(reportStorageFailure);
     });
     const stopRelay = startWatchRelay(
       services,
       { ...baseStores, activeMatch, isHealthEnabled, watch },
       storedRecord,
+      sessions,
     );
     return () => {
       stopTracking();

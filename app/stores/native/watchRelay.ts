@@ -7,6 +7,7 @@ import {
 } from '../../../models/native';
 import type { Services } from '../../services';
 import type { PersistedStore } from '../persistedStore';
+import type { AccountSessions } from './accountSessions';
 import { createPhoneState, isAccountReady, type WatchSources } from './phoneState';
 import type { RelayRecord } from './relayRecord';
 import { createSerialRunner } from './serialRunner';
@@ -16,6 +17,7 @@ export function startWatchRelay(
   { watchLink }: Pick<Services, 'watchLink'>,
   stores: WatchSources,
   storedRecord: PersistedStore<RelayRecord>,
+  sessions: AccountSessions,
 ): () => void {
   const { account, matches, watch, activeMatch, isHealthEnabled, language } = stores;
   let isStopped = false;
@@ -23,13 +25,21 @@ export function startWatchRelay(
   let sentStateJson: string | null = null;
   const receivedJsons: string[] = [];
 
+  const findStartSession = ({ startedAt }: WatchDraft) =>
+    startedAt === null ? undefined : sessions.findSession(startedAt);
+
   /** Such a draft stays on the watch until its account signs in again. */
-  function belongsToOtherAccount({ matchId }: WatchDraft): boolean {
+  function belongsToOtherAccount(draft: WatchDraft): boolean {
+    const { matchId } = draft;
     const { userId, matches: matchesById } = matches.getState();
-    const matchUserId = activeMatch
-      .getState()
-      .value.find((entry) => entry.matchId === matchId)?.userId;
+    const historyEntry = activeMatch.getState().value.find((entry) => entry.matchId === matchId);
+    const matchUserId = historyEntry?.userId ?? findStartSession(draft)?.userId;
     return !!matchUserId && matchUserId !== userId && !matchesById.has(matchId);
+  }
+
+  /** Without `startedAt`, a deleted account's draft is acknowledged and creates no match. */
+  function preventOrphanCreation(draft: WatchDraft): WatchDraft {
+    return findStartSession(draft)?.userId === null ? { ...draft, startedAt: null } : draft;
   }
 
   /** A report that cannot be applied is not acknowledged, so the watch keeps its drafts. */
@@ -38,7 +48,9 @@ export function startWatchRelay(
       const report = watchReportSchema.parse(JSON.parse(json));
       watch.getState().receiveReport({
         ...report,
-        drafts: report.drafts.filter((draft) => !belongsToOtherAccount(draft)),
+        drafts: report.drafts
+          .filter((draft) => !belongsToOtherAccount(draft))
+          .map(preventOrphanCreation),
       });
       watch.setState({ hasRefusedReport: false });
     } catch {
@@ -88,7 +100,7 @@ export function startWatchRelay(
   }
 
   function isStartingUp(): boolean {
-    const areSettingsLoaded = [storedRecord, activeMatch, isHealthEnabled].every(
+    const areSettingsLoaded = [storedRecord, sessions.store, activeMatch, isHealthEnabled].every(
       (store) => store.getState().isLoaded,
     );
     return (
@@ -119,7 +131,7 @@ export function startWatchRelay(
     matches.subscribe((current, previous) => {
       if (!shallow(current, previous)) scheduleSync();
     }),
-    ...[account, activeMatch, isHealthEnabled, storedRecord].map((store) =>
+    ...[account, activeMatch, isHealthEnabled, storedRecord, sessions.store].map((store) =>
       store.subscribe(scheduleSync),
     ),
     watch.subscribe((current, previous) => {
