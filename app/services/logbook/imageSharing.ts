@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import type { RefObject } from 'react';
 import { Linking, PixelRatio, Platform, type View } from 'react-native';
 import Share, { Social } from 'react-native-share';
@@ -24,6 +25,19 @@ async function isInstagramInstalled(): Promise<boolean> {
   return (await Share.isPackageInstalled('com.instagram.android')).isInstalled;
 }
 
+/**
+ * Returns a URI that another app can read. On Android, react-native-share's FileProvider serves
+ * the internal cache, but neither the photos' directory nor the external cache that a capture may
+ * use. The library writes a data URI to that cache itself.
+ */
+async function createShareableUri(uri: string): Promise<string> {
+  if (!uri.startsWith('file://')) return uri;
+  const source = new File(uri);
+  const copy = new File(Paths.cache, `Rallyline${source.extension}`);
+  await source.copy(copy, { overwrite: true });
+  return copy.uri;
+}
+
 export function createImageSharing(facebookAppId: string | null): ImageSharing {
   return {
     async captureView(view, { width, height }) {
@@ -33,7 +47,8 @@ export function createImageSharing(facebookAppId: string | null): ImageSharing {
       return path.startsWith('file://') ? path : `file://${path}`;
     },
     async shareImage(uri, mimeType) {
-      await Share.open({ url: uri, type: mimeType, failOnCancel: false, useInternalStorage: true });
+      const url = await createShareableUri(uri);
+      await Share.open({ url, type: mimeType, failOnCancel: false, useInternalStorage: true });
     },
     canPostStory: async () => facebookAppId !== null && isInstagramInstalled(),
     async postStory(uri) {
@@ -41,7 +56,7 @@ export function createImageSharing(facebookAppId: string | null): ImageSharing {
       await Share.shareSingle({
         social: Social.InstagramStories,
         appId: facebookAppId,
-        backgroundImage: uri,
+        backgroundImage: await createShareableUri(uri),
       });
     },
   };
