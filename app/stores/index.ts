@@ -6,6 +6,7 @@ import { createPassStores } from './pass';
 import { createScoringStores } from './scoring';
 import { createSharingStores } from './sharing';
 import { createCourtsStores } from './courts';
+import { createLeaguesStores } from './leagues';
 import { createLogbookStores } from './logbook';
 import { createNotificationsStores } from './notifications';
 import { createNativeStores } from './native';
@@ -25,6 +26,7 @@ export function createStores(services: Services) {
     ...createSharingStores(services, baseStores),
     ...createCourtsStores(services, baseStores),
     ...createLogbookStores(services, baseStores),
+    ...createLeaguesStores(services, baseStores),
     ...createNotificationsStores(services, baseStores),
     ...createNativeStores(services, baseStores),
   };
