@@ -21,6 +21,8 @@ const REASONS_BY_CODE: Record<string, string> = {
   'functions/unavailable': 'offline',
   'functions/deadline-exceeded': 'offline',
   'auth/network-request-failed': 'offline',
+  'auth/user-disabled': 'account-disabled',
+  'auth/account-exists-with-different-credential': 'account-uses-email',
   unavailable: 'offline',
   'deadline-exceeded': 'offline',
   'permission-denied': 'forbidden',

@@ -31,3 +31,7 @@ export const DATA_AREAS: DataArea[] = [
   { name: 'pass', exportData: exportPassData, deleteData: deletePassData },
   { name: 'account', exportData: exportAccountData, deleteData: deleteAccountData },
 ];
+
+export async function deleteUserData(userId: string): Promise<void> {
+  for (const area of DATA_AREAS) await area.deleteData(userId);
+}

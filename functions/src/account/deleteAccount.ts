@@ -2,7 +2,7 @@ import { logger } from 'firebase-functions';
 import { deleteAccountCallable } from '../../../models/account';
 import { createCallable, createRequestError } from '../callable';
 import type { FunctionDependencies } from '../dependencies';
-import { DATA_AREAS } from './dataAreas';
+import { deleteUserData } from './dataAreas';
 
 export function createDeleteAccount({ appleTokenRevoker, secrets }: FunctionDependencies) {
   async function revokeAppleAuthorization(authorizationCode: string): Promise<void> {
@@ -22,7 +22,7 @@ export function createDeleteAccount({ appleTokenRevoker, secrets }: FunctionDepe
     deleteAccountCallable,
     async ({ appleAuthorizationCode }, userId) => {
       if (appleAuthorizationCode) await revokeAppleAuthorization(appleAuthorizationCode);
-      for (const area of DATA_AREAS) await area.deleteData(userId);
+      await deleteUserData(userId);
       return {};
     },
     { secrets: secrets.appleTokenRevoker, memory: '512MiB', timeoutSeconds: 540 },

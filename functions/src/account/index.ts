@@ -3,6 +3,7 @@ import { checkUsername } from './checkUsername';
 import { claimUsername } from './claimUsername';
 import { createDeleteAccount } from './deleteAccount';
 import { exportAccount } from './exportAccount';
+import { onUserDeleted } from './onUserDeleted';
 import { redeemSignInCode } from './redeemSignInCode';
 import { createSendSignInCode } from './sendSignInCode';
 
@@ -14,5 +15,6 @@ export function createAccountFunctions(dependencies: FunctionDependencies) {
     claimUsername,
     exportAccount,
     deleteAccount: createDeleteAccount(dependencies),
+    onUserDeleted,
   };
 }

@@ -1,5 +1,8 @@
 import { createTransport } from 'nodemailer';
 
+/** Nodemailer's defaults reach 10 minutes, long after the app has reported the request as offline. */
+const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 15_000 };
+
 export interface Mail {
   to: string;
   subject: string;
@@ -21,7 +24,7 @@ export function createSmtpMailer(getSettings: () => SmtpSettings): Mailer {
   return {
     async sendMail(mail) {
       const { url, from } = getSettings();
-      await createTransport(url).sendMail({ ...mail, from });
+      await createTransport({ url, ...TIMEOUTS_MS }).sendMail({ ...mail, from });
     },
   };
 }

@@ -3,10 +3,11 @@ import { readFileSync } from 'node:fs';
 import { callFunction } from '../../../app/api/callFunction';
 import { REFUSED_AUTHORIZATION_CODE } from '../../../dev/functions/fakeAppleTokenRevoker';
 import { DATA_AREAS } from '../../../functions/src/account/dataAreas';
+import { getUsernameRef } from '../../../functions/src/account/usernames';
 import { auth, firestore } from '../../../functions/src/firebase';
 import { deleteAccountCallable, exportAccountCallable } from '../../../models/account';
 import { createTestBackend } from '../../support/backend';
-import { createTestUser, type TestUser } from '../../support/users';
+import { createTestAccount, createTestUser, type TestUser } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
 import { listAllDocuments } from './listAllDocuments';
 import { createUserOfEveryFeature } from './userOfEveryFeature';
@@ -130,6 +131,14 @@ test(
   },
   SCENARIO_TIMEOUT_MS,
 );
+
+test('deletes the data of a user whom an operator deletes', async () => {
+  const { userId, username } = await createTestAccount();
+
+  await auth.deleteUser(userId);
+
+  await waitUntil(async () => expect((await getUsernameRef(username).get()).exists).toBe(false));
+});
 
 test('deletes nothing when Apple refuses to revoke its token', async () => {
   const { backend, userId } = await createTestUser();

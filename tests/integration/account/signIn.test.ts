@@ -1,9 +1,12 @@
+import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'firebase/auth';
 import { signInWithCode, signInWithPlatform } from '../../../app/api/account/authentication';
+import { getErrorReason } from '../../../app/api/apiError';
 import { callFunction } from '../../../app/api/callFunction';
 import { DEV_ENVIRONMENT } from '../../../dev/config';
 import { readLatestMail } from '../../../dev/mail/mailCatcher';
 import { createFakeCredential } from '../../../dev/services/fakeCredential';
 import { getSignInCodeRef } from '../../../functions/src/account/signInCodes';
+import { auth } from '../../../functions/src/firebase';
 import { sendSignInCodeCallable, SIGN_IN_CODE_MAX_ATTEMPTS } from '../../../models/account';
 import type { Language } from '../../../models/language';
 import { parseLink } from '../../../models/sharing/links';
@@ -99,6 +102,27 @@ describe('redeemSignInCode', () => {
     });
 
     expect(user?.uid).toBe(userId);
+  });
+
+  test('removes a password that was set without verifying the address', async () => {
+    const email = createUniqueEmail();
+    const strangerAuth = createTestBackend().auth;
+    await createUserWithEmailAndPassword(strangerAuth, email, 'stranger-password');
+
+    await redeemCode(await requestCode(email));
+
+    await expect(
+      signInWithEmailAndPassword(strangerAuth, email, 'stranger-password'),
+    ).rejects.toMatchObject({ code: 'auth/wrong-password' });
+  });
+
+  test('reports an account that an operator has disabled', async () => {
+    const { email, userId } = await createTestAccount();
+    await auth.updateUser(userId, { disabled: true });
+
+    const reason = await redeemCode(await requestCode(email)).catch(getErrorReason);
+
+    expect(reason).toBe('account-disabled');
   });
 
   test('accepts a code once when it is sent twice at the same time', async () => {
