@@ -41,15 +41,15 @@ export function createFakeStore(createId: () => string) {
   const listeners = new Set<() => void>();
 
   function addTransaction(product: PassProduct): StoreTransaction {
-    const id = createId();
+    const originalId = createId();
     const signedTransaction = encodeFakeTransaction({
-      originalTransactionId: id,
+      originalTransactionId: originalId,
       product,
       expiresAt: getExpiryTime(product),
       isRevoked: false,
     });
-    transactions.set(getStoreProductId(product), { id, signedTransaction });
-    return { id, signedTransaction };
+    transactions.set(getStoreProductId(product), { originalId, signedTransaction });
+    return { originalId, signedTransaction };
   }
 
   const client: StoreClient = {
@@ -75,7 +75,7 @@ export function createFakeStore(createId: () => string) {
     getLatestTransactions: async (productIds) =>
       productIds.flatMap((productId) => transactions.get(productId) ?? []),
     syncTransactions: async () => state.getState().mode !== 'cancel',
-    finishTransaction: async (transactionId) => void finishedTransactionIds.add(transactionId),
+    finishTransactions: async (originalId) => void finishedTransactionIds.add(originalId),
     addListener(_eventName, listener) {
       listeners.add(listener);
       return { remove: () => void listeners.delete(listener) };

@@ -38,11 +38,11 @@ const SUBSCRIPTION_PRODUCTS = ALL_PRODUCTS.filter((product) => product !== 'life
 
 export function createBilling(store: StoreClient, backend: Backend): Billing {
   /** Finishes a transaction only after the server has recorded it, so that the store redelivers it otherwise. */
-  async function verifyTransaction({ id, signedTransaction }: StoreTransaction) {
+  async function verifyTransaction({ originalId, signedTransaction }: StoreTransaction) {
     const { entitlement } = await callFunction(backend, verifyPurchaseCallable, {
       signedTransaction,
     });
-    await store.finishTransaction(id);
+    await store.finishTransactions(originalId);
     return entitlement;
   }
 
@@ -91,7 +91,7 @@ export function createBilling(store: StoreClient, backend: Backend): Billing {
       } catch (cause) {
         throw new ApiError(
           'purchase-unverified',
-          `purchase: transaction id=${result.transaction.id} is paid but not verified`,
+          `purchase: originalId=${result.transaction.originalId} is paid but not verified`,
           { cause },
         );
       }

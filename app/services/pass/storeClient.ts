@@ -6,7 +6,8 @@ export interface StoreProduct {
 }
 
 export interface StoreTransaction {
-  id: string;
+  /** The id of the first purchase, which its renewals share. */
+  originalId: string;
   signedTransaction: string;
 }
 
@@ -23,6 +24,7 @@ export interface StoreClient {
   getLatestTransactions(productIds: string[]): Promise<StoreTransaction[]>;
   /** Reloads the transactions, which asks the user to authenticate. Resolves to false if they cancel. */
   syncTransactions(): Promise<boolean>;
-  finishTransaction(transactionId: string): Promise<void>;
+  /** Finishes a purchase and all its renewals. The store redelivers unfinished ones at every launch. */
+  finishTransactions(originalId: string): Promise<void>;
   addListener(eventName: 'onTransactionUpdate', listener: () => void): { remove(): void };
 }

@@ -30,11 +30,11 @@ test('leaves a paid transaction unfinished when the server does not record it', 
 
 test('uses an unverified purchase instead of charging again', async () => {
   const store = createFakeStore(randomUUID);
-  const { id } = store.addTransaction('monthly');
+  const { originalId } = store.addTransaction('monthly');
   const billing = await createUserBilling(store);
 
   expect(await billing.purchase('yearly')).toMatchObject({
-    entitlement: { sourceTransactionId: id },
+    entitlement: { sourceTransactionId: originalId },
   });
 });
 
