@@ -20,4 +20,7 @@ export const DEV_ENVIRONMENT: Environment = {
   mapboxToken: null,
   googleMapsApiKey: null,
   facebookAppId: null,
+  privacyPolicyUrl: 'https://rallyline.example/privacy',
+  termsUrl: 'https://rallyline.example/terms',
+  supportUrl: 'https://rallyline.example/support',
 };

@@ -24,6 +24,12 @@ test('removes the trailing slash of the link origin', () => {
   expect(parseEnvironment(VARIABLES).linkOrigin).toBe('https://links.example');
 });
 
+test('refuses a privacy policy address that is not an https URL', () => {
+  const variables = { ...VARIABLES, EXPO_PUBLIC_PRIVACY_POLICY_URL: 'example.com/privacy' };
+
+  expect(() => parseEnvironment(variables)).toThrow('EXPO_PUBLIC_PRIVACY_POLICY_URL');
+});
+
 test('reads an empty optional variable as null', () => {
   expect(parseEnvironment({ ...VARIABLES, EXPO_PUBLIC_MAPBOX_TOKEN: '' }).mapboxToken).toBeNull();
 });

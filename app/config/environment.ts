@@ -6,18 +6,21 @@ const optionalSchema = z
   .trim()
   .optional()
   .transform((value) => value || null);
+const httpsUrlSchema = z.url({ protocol: /^https$/ });
+const optionalUrlSchema = optionalSchema.pipe(httpsUrlSchema.nullable());
 
 const variablesSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: requiredSchema,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: requiredSchema,
   EXPO_PUBLIC_FIREBASE_APP_ID: requiredSchema,
-  EXPO_PUBLIC_LINK_ORIGIN: z
-    .url({ protocol: /^https$/ })
-    .transform((url) => url.replace(/\/$/, '')),
+  EXPO_PUBLIC_LINK_ORIGIN: httpsUrlSchema.transform((url) => url.replace(/\/$/, '')),
   EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: requiredSchema,
   EXPO_PUBLIC_MAPBOX_TOKEN: optionalSchema,
   EXPO_PUBLIC_GOOGLE_MAPS_API_KEY: optionalSchema,
   EXPO_PUBLIC_FACEBOOK_APP_ID: optionalSchema,
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: optionalUrlSchema,
+  EXPO_PUBLIC_TERMS_URL: optionalUrlSchema,
+  EXPO_PUBLIC_SUPPORT_URL: optionalUrlSchema,
 });
 
 type EnvironmentVariables = Record<keyof z.input<typeof variablesSchema>, string | undefined>;
@@ -29,6 +32,9 @@ export interface Environment {
   mapboxToken: string | null;
   googleMapsApiKey: string | null;
   facebookAppId: string | null;
+  privacyPolicyUrl: string | null;
+  termsUrl: string | null;
+  supportUrl: string | null;
 }
 
 /** Validates the app's settings, and throws an error that names every missing or invalid one. */
@@ -49,6 +55,9 @@ export function parseEnvironment(variables: EnvironmentVariables): Environment {
     mapboxToken: data.EXPO_PUBLIC_MAPBOX_TOKEN,
     googleMapsApiKey: data.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY,
     facebookAppId: data.EXPO_PUBLIC_FACEBOOK_APP_ID,
+    privacyPolicyUrl: data.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+    termsUrl: data.EXPO_PUBLIC_TERMS_URL,
+    supportUrl: data.EXPO_PUBLIC_SUPPORT_URL,
   };
 }
 
@@ -63,5 +72,8 @@ export function readEnvironment(): Environment {
     EXPO_PUBLIC_MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
     EXPO_PUBLIC_GOOGLE_MAPS_API_KEY: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY,
     EXPO_PUBLIC_FACEBOOK_APP_ID: process.env.EXPO_PUBLIC_FACEBOOK_APP_ID,
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+    EXPO_PUBLIC_TERMS_URL: process.env.EXPO_PUBLIC_TERMS_URL,
+    EXPO_PUBLIC_SUPPORT_URL: process.env.EXPO_PUBLIC_SUPPORT_URL,
   });
 }

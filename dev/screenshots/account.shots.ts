@@ -73,6 +73,11 @@ test('guest settings', async ({ openPhone, capture, t }) => {
     await capture(page, `account-${name}`);
     await getControl(page, new RegExp(`^${t(exitKey)}$`)).click();
   }
+  await getControl(page, t('account:privacy.title')).click();
+  await getControl(page, t('account:legal.privacyPolicy'), 'link').scrollIntoViewIfNeeded();
+  await capture(page, 'account-privacy-end');
+  await getControl(page, t('close')).click();
+
   await getControl(page, t('account:signIn.action')).click();
   await capture(page, 'account-sign-in');
 });

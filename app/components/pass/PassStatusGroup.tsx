@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters';
-import { useAppleLinks } from '../../hooks/pass/useAppleLinks';
 import { usePass } from '../../hooks/pass/usePass';
+import { APPLE_SUBSCRIPTIONS_URL } from '../../services/pass/appleUrls';
+import { LinkRow } from '../account/LinkRow';
 import { Icon, ListGroup, ListRow } from '../common';
 
 export function PassStatusGroup() {
   const { t } = useTranslation('pass');
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { openSubscriptions } = useAppleLinks();
   const { entitlement, isActive, remainingFreeMatchCount: count } = usePass();
   const date = entitlement?.expiresAt
     ? formatDate(entitlement.expiresAt, { day: 'numeric', month: 'long', year: 'numeric' })
@@ -41,12 +41,7 @@ export function PassStatusGroup() {
         trailing={<Icon name="checkmark-circle" color="success" />}
       />
       {date && (
-        <ListRow
-          icon="card-outline"
-          title={t('status.manage')}
-          role="link"
-          onPress={openSubscriptions}
-        />
+        <LinkRow icon="card-outline" title={t('status.manage')} url={APPLE_SUBSCRIPTIONS_URL} />
       )}
     </ListGroup>
   );

@@ -4,15 +4,16 @@ import { FeatureList } from '../../components/account/FeatureList';
 import { Banner, Button, ErrorBanner, Screen, Text } from '../../components/common';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
-import { useAppleLinks } from '../../hooks/pass/useAppleLinks';
+import { useOpenUrl } from '../../hooks/account/useOpenUrl';
 import { usePass } from '../../hooks/pass/usePass';
+import { APPLE_SUBSCRIPTIONS_URL } from '../../services/pass/appleUrls';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation(['account', 'pass']);
   const navigation = useNavigation();
   const { username } = useAccount();
   const { entitlement, isActive } = usePass();
-  const { openSubscriptions } = useAppleLinks();
+  const openUrl = useOpenUrl();
   const { requestDeletion, isDeleting, error } = useDeleteAccount();
   const hasSubscription = isActive && entitlement?.product !== 'lifetime';
 
@@ -56,7 +57,7 @@ export function DeleteAccountScreen() {
           variant="secondary"
           icon="card-outline"
           label={t('pass:status.manage')}
-          onPress={openSubscriptions}
+          onPress={() => openUrl(APPLE_SUBSCRIPTIONS_URL)}
         />
       )}
       <Button

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FeatureList } from '../../components/account/FeatureList';
-import { Banner, Screen, type IconName } from '../../components/common';
+import { LinkRow } from '../../components/account/LinkRow';
+import { Banner, ListGroup, Screen, type IconName } from '../../components/common';
+import { useServices } from '../../context/ServicesContext';
 
 const TOPICS = [
   ['guest', 'phone-portrait-outline'],
@@ -14,6 +16,7 @@ const TOPICS = [
 
 export function PrivacyScreen() {
   const { t } = useTranslation('account');
+  const { privacyPolicyUrl } = useServices().environment;
   return (
     <Screen title={t('privacy.title')}>
       <Banner
@@ -29,6 +32,15 @@ export function PrivacyScreen() {
           text: t(`privacy.${topic}Text`),
         }))}
       />
+      {privacyPolicyUrl && (
+        <ListGroup>
+          <LinkRow
+            icon="document-text-outline"
+            title={t('legal.privacyPolicy')}
+            url={privacyPolicyUrl}
+          />
+        </ListGroup>
+      )}
     </Screen>
   );
 }

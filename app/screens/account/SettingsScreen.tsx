@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '../../../models/language';
 import { LanguageSheet } from '../../components/account/LanguageSheet';
+import { LinkRow } from '../../components/account/LinkRow';
 import { ProfileCard } from '../../components/account/ProfileCard';
 import { ListGroup, ListRow, Screen, Text } from '../../components/common';
 import { WatchSettingsSection } from '../../components/native/WatchSettingsSection';
@@ -16,7 +17,7 @@ import { useLanguage } from '../../hooks/common/useLanguage';
 export function SettingsScreen() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const { appVersion } = useServices();
+  const { appVersion, environment } = useServices();
   const { isSignedIn, email } = useAccount();
   const { language } = useLanguage();
   const signOut = useSignOut();
@@ -34,6 +35,13 @@ export function SettingsScreen() {
           onPress={() => setIsLanguageSheetVisible(true)}
         />
         <VoiceSettingsRow />
+        {environment.supportUrl && (
+          <LinkRow
+            icon="help-circle-outline"
+            title={t('legal.support')}
+            url={environment.supportUrl}
+          />
+        )}
       </ListGroup>
       <WatchSettingsSection />
       <ListGroup title={t('settings.data')}>
@@ -54,6 +62,9 @@ export function SettingsScreen() {
           title={t('export.title')}
           onPress={() => navigation.navigate('Export')}
         />
+        {environment.termsUrl && (
+          <LinkRow icon="reader-outline" title={t('legal.terms')} url={environment.termsUrl} />
+        )}
         <ListRow
           icon="document-text-outline"
           title={t('licences.title')}

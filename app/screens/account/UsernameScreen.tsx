@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { USERNAME_MAX_LENGTH, USERNAME_MIN_LENGTH } from '../../../models/account';
+import { TermsNotice } from '../../components/account/TermsNotice';
 import {
   Avatar,
   Button,
@@ -96,6 +97,9 @@ export function UsernameScreen() {
         label={t('username.otherAccount')}
         onPress={signOut.mutate}
       />
+      <View style={styles.terms}>
+        <TermsNotice />
+      </View>
     </Screen>
   );
 }
@@ -103,4 +107,5 @@ export function UsernameScreen() {
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: 8, paddingTop: 24 },
   message: { maxWidth: 250 },
+  terms: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { FREE_MATCH_LIMIT, type PassProduct } from '../../../models/pass';
 import { Button, EmptyState, Screen, Skeleton, Text } from '../../components/common';
 import { BillingNotice } from '../../components/pass/BillingNotice';
 import { OfferList } from '../../components/pass/OfferList';
 import { PassHero } from '../../components/pass/PassHero';
+import { PaywallLinks } from '../../components/pass/PaywallLinks';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useAppleLinks } from '../../hooks/pass/useAppleLinks';
 import { useBillingRequest, useOffers } from '../../hooks/pass/useBilling';
 import { usePass } from '../../hooks/pass/usePass';
 import { usePaywallExit } from '../../hooks/pass/usePaywallExit';
@@ -18,7 +17,6 @@ export function PaywallScreen() {
   const navigation = useNavigation();
   const { isSignedIn } = useAccount();
   const { remainingFreeMatchCount } = usePass();
-  const { openTerms } = useAppleLinks();
   const { data: offers = [], isFetching, isError, refetch } = useOffers();
   const request = useBillingRequest();
   const [selectedProduct, setSelectedProduct] = useState<PassProduct>('yearly');
@@ -95,40 +93,12 @@ export function PaywallScreen() {
         {t('alwaysFree')}
       </Text>
       {offer && (
-        <View style={styles.links}>
-          <Button
-            variant="text"
-            isCompact
-            label={t('restore')}
-            disabled={request.isPending}
-            isLoading={isRestoring}
-            onPress={isSignedIn ? () => request.mutate('restore') : openSignIn}
-          />
-          <Button
-            variant="text"
-            isCompact
-            role="link"
-            label={t('terms.link')}
-            onPress={openTerms}
-          />
-          <Button
-            variant="text"
-            isCompact
-            label={t('account:privacy.title')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-        </View>
+        <PaywallLinks
+          isRestoreDisabled={request.isPending}
+          isRestoring={isRestoring}
+          onRestore={isSignedIn ? () => request.mutate('restore') : openSignIn}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: 24,
-    marginTop: -8,
-  },
-});

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInWithPlatform } from '../../../app/api/account/authentication';
 import { callFunction } from '../../../app/api/callFunction';
+import { DEV_ENVIRONMENT } from '../../../dev/config';
 import { signInAsUser } from '../../../dev/emulatorBackend';
 import { REFUSED_AUTHORIZATION_CODE } from '../../../dev/functions/fakeAppleTokenRevoker';
 import type { StandInServices } from '../../../dev/services';
@@ -9,7 +10,13 @@ import { firestore } from '../../../functions/src/firebase';
 import { deleteAccountCallable } from '../../../models/account';
 import { createTestBackend } from '../../support/backend';
 import { pressButton, restartApp } from '../../support/renderApp';
-import { answerDialog, scoreTo, startGuestMatch, startMatch } from '../scoring/matchActions';
+import {
+  answerDialog,
+  openAsGuest,
+  scoreTo,
+  startGuestMatch,
+  startMatch,
+} from '../scoring/matchActions';
 import { enterText, openAsUser, openUserSettings } from './accountActions';
 
 const findWelcome = () => screen.findByRole('button', { name: 'Score without an account' });
@@ -105,6 +112,28 @@ describe('export', () => {
       server: { account: { email: user.email } },
     });
   });
+});
+
+test.each([
+  ['Help and contact', DEV_ENVIRONMENT.supportUrl],
+  ['Terms of use', DEV_ENVIRONMENT.termsUrl],
+])('opens "%s" in the browser', async (name, url) => {
+  const { services } = await openAsGuest();
+  await pressButton('Settings');
+
+  await pressButton(name, 'link');
+
+  expect(services.calls.openedUrls).toEqual([url]);
+});
+
+test('opens the privacy policy from Privacy', async () => {
+  const { services } = await openAsGuest();
+  await pressButton('Settings');
+  await pressButton('Privacy');
+
+  await pressButton('Full privacy policy', 'link');
+
+  expect(services.calls.openedUrls).toEqual([DEV_ENVIRONMENT.privacyPolicyUrl]);
 });
 
 test('signs out to Welcome after a confirmation', async () => {
