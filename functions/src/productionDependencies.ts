@@ -9,7 +9,7 @@ import { createSmtpMailer } from './account/mailer';
 import type { FunctionDependencies } from './dependencies';
 import { createAppStoreVerifier, type AppStoreClients } from './pass/appStoreVerifier';
 
-// `firebase deploy` names each parameter that has no value. functions/.env.example describes them.
+// `firebase deploy` asks for each parameter that is not set. functions/.env.example describes them.
 const linkOrigin = defineString('LINK_ORIGIN');
 const mailFrom = defineString('MAIL_FROM');
 const smtpUrl = defineSecret('SMTP_URL');
@@ -48,6 +48,14 @@ function createAppStoreClients(environment: Environment): AppStoreClients {
   };
 }
 
+// Shared by all requests, because each verifier caches Apple's certificate revocation checks.
+let appStoreClients: AppStoreClients[] | undefined;
+
+function getAppStoreClients(): AppStoreClients[] {
+  appStoreClients ??= [Environment.PRODUCTION, Environment.SANDBOX].map(createAppStoreClients);
+  return appStoreClients;
+}
+
 /** Parameters have values only at run time, so each is read when it is used. */
 export const productionDependencies: FunctionDependencies = {
   get linkOrigin() {
@@ -74,9 +82,7 @@ export const productionDependencies: FunctionDependencies = {
     keyId: appleSignInKeyId.value(),
     privateKey: appleSignInPrivateKey.value(),
   })),
-  storeVerifier: createAppStoreVerifier(() =>
-    [Environment.PRODUCTION, Environment.SANDBOX].map(createAppStoreClients),
-  ),
+  storeVerifier: createAppStoreVerifier(getAppStoreClients),
   secrets: {
     mailer: [smtpUrl.name],
     appleTokenRevoker: [appleSignInPrivateKey.name],
