@@ -148,7 +148,7 @@ test('reports another user’s court', async () => {
   await pressButton('False or misleading', 'radio');
   await pressButton(/^Send/);
 
-  await waitFor(() => expect(screen.queryByText('Report court')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Report court')).not.toBeOnTheScreen());
 });
 
 test('offers a saved court as the venue after an offline restart', async () => {

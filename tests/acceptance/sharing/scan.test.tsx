@@ -152,5 +152,5 @@ test('removes a match from Home after leaving it', async () => {
   await pressButton(/^Leave match/);
   await answerDialog('Leave match');
 
-  await waitFor(() => expect(screen.queryByText('Joined matches')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Joined matches')).not.toBeOnTheScreen());
 });

@@ -62,7 +62,7 @@ test('removes a participant after a confirmation', async () => {
   await pressButton(`Remove ${name}`);
   await answerDialog('Remove');
 
-  await waitFor(() => expect(screen.queryByText(name)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(name)).not.toBeOnTheScreen());
 });
 
 test('shows a new co-scorer link once the last one is used', async () => {
