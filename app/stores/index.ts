@@ -22,8 +22,8 @@ export function createStores(services: Services) {
   return {
     ...baseStores,
     ...createPassStores(),
-    ...createScoringStores(services, baseStores),
-    ...createSharingStores(services, baseStores),
+    ...createScoringStores(services),
+    ...createSharingStores(services),
     ...createCourtsStores(services, baseStores),
     ...createLogbookStores(services, baseStores),
     ...createLeaguesStores(services, baseStores),

@@ -4,7 +4,6 @@ import { seedAccount } from './account';
 import { seedMatches } from './matches';
 import { seedLogbook } from './logbook';
 import { seedCourts } from './courts';
-import { seedSharing } from './sharing';
 import { seedLeagues } from './leagues';
 import { seedCommunity } from './community';
 
@@ -14,7 +13,6 @@ const SEEDS = {
   matches: seedMatches,
   logbook: seedLogbook,
   courts: seedCourts,
-  sharing: seedSharing,
   leagues: seedLeagues,
   community: seedCommunity,
 };

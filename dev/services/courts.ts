@@ -1,4 +1,3 @@
-import type { CoreServices } from '../../app/services/core';
 import type { CourtsServices } from '../../app/services/courts';
 import type { Coordinates } from '../../models/courts/court';
 import { StandInMap } from './courtsMap/StandInMap';
@@ -22,7 +21,7 @@ function createFakeLocation() {
   };
 }
 
-export function createCourtsStandIns(_core: CoreServices) {
+export function createCourtsStandIns() {
   const maps: CourtsServices['maps'] = { MapView: StandInMap };
   return { location: createFakeLocation(), maps } satisfies CourtsServices;
 }

@@ -1,6 +1,5 @@
-import type { CoreServices } from '../../app/services/core';
 import { TextDateTimePicker } from './leaguesDateTimePicker';
 
-export function createLeaguesStandIns(_core: CoreServices) {
+export function createLeaguesStandIns() {
   return { DateTimePicker: TextDateTimePicker };
 }

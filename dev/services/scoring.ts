@@ -1,4 +1,3 @@
-import type { CoreServices } from '../../app/services/core';
 import type { ScoreboardDisplay } from '../../app/services/scoring/scoreboardDisplay';
 import type { Speech } from '../../app/services/scoring/speech';
 
@@ -14,17 +13,24 @@ function createFakeSpeech() {
 
 function createFakeScoreboardDisplay() {
   let isActive = false;
+  // Android starts with rotation unlocked.
+  let canRotate = true;
   const display: ScoreboardDisplay = {
+    lockPortrait: async () => {
+      canRotate = false;
+    },
     activate: async () => {
       isActive = true;
+      canRotate = true;
     },
     deactivate: async () => {
       isActive = false;
+      canRotate = false;
     },
   };
-  return { ...display, getIsActive: () => isActive };
+  return { ...display, getIsActive: () => isActive, getCanRotate: () => canRotate };
 }
 
-export function createScoringStandIns(_core: CoreServices) {
+export function createScoringStandIns() {
   return { speech: createFakeSpeech(), scoreboardDisplay: createFakeScoreboardDisplay() };
 }

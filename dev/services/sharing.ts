@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import type { CoreServices } from '../../app/services/core';
 import type { SharingServices } from '../../app/services/sharing';
 import type { ScannerViewProps } from '../../app/services/sharing/qrScanner';
 import { createFakePermission } from './fakePermission';
@@ -51,7 +50,7 @@ function createFakeIncomingLinks() {
   };
 }
 
-export function createSharingStandIns(_core: CoreServices) {
+export function createSharingStandIns() {
   const clipboard = { text: '' };
   const services = {
     qrScanner: createFakeQrScanner(),

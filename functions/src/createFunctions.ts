@@ -1,11 +1,8 @@
 import { createAccountFunctions } from './account';
 import { createCommunityFunctions } from './community';
-import { createCourtsFunctions } from './courts';
 import type { FunctionDependencies } from './dependencies';
 import { createLeaguesFunctions } from './leagues';
-import { createLogbookFunctions } from './logbook';
 import { createMatchesFunctions } from './matches';
-import { createNotificationsFunctions } from './notifications';
 import { createPassFunctions } from './pass';
 import { createSharingFunctions } from './sharing';
 
@@ -15,10 +12,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createPassFunctions(dependencies),
     ...createMatchesFunctions(),
     ...createSharingFunctions(dependencies),
-    ...createCourtsFunctions(dependencies),
-    ...createLogbookFunctions(dependencies),
     ...createLeaguesFunctions(),
     ...createCommunityFunctions(dependencies),
-    ...createNotificationsFunctions(dependencies),
   };
 }

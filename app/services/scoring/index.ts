@@ -1,4 +1,3 @@
-import type { CoreServices } from '../core';
 import { scoreboardDisplay, type ScoreboardDisplay } from './scoreboardDisplay';
 import { speech, type Speech } from './speech';
 
@@ -7,6 +6,6 @@ export interface ScoringServices {
   scoreboardDisplay: ScoreboardDisplay;
 }
 
-export function createScoringServices(_core: CoreServices): ScoringServices {
+export function createScoringServices(): ScoringServices {
   return { speech, scoreboardDisplay };
 }

@@ -1,5 +1,4 @@
 import { getStringAsync } from 'expo-clipboard';
-import type { CoreServices } from '../core';
 import { createIncomingLinks, type IncomingLinks } from './incomingLinks';
 import { qrScanner, type QrScanner } from './qrScanner';
 
@@ -9,6 +8,6 @@ export interface SharingServices {
   readClipboard(): Promise<string>;
 }
 
-export function createSharingServices(_core: CoreServices): SharingServices {
+export function createSharingServices(): SharingServices {
   return { qrScanner, incomingLinks: createIncomingLinks(), readClipboard: () => getStringAsync() };
 }

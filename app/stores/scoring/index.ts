@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from '../../../models/text';
 import type { Services } from '../../services';
-import type { BaseStores } from '../baseStores';
 import { createPersistedStore } from '../persistedStore';
 
-export function createScoringStores({ storage }: Services, _stores: BaseStores) {
+export function createScoringStores({ storage }: Services) {
   return {
     voiceEnabled: createPersistedStore(storage, {
       key: 'settings/voice',

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import type { Services } from '../../services';
-import type { BaseStores } from '../baseStores';
 import { createPersistedStore } from '../persistedStore';
 
 const heldInviteSchema = z.object({ url: z.string(), receivedAt: z.number() }).nullable();
 
-export function createSharingStores({ storage }: Services, _stores: BaseStores) {
+export function createSharingStores({ storage }: Services) {
   return {
     /** An invite that waits for sign-in. It is stored, since the system may end the app while the user reads the sign-in mail. */
     heldInvite: createPersistedStore(storage, {

@@ -1,5 +1,0 @@
-import type { FunctionDependencies } from '../dependencies';
-
-export function createNotificationsFunctions(_dependencies: FunctionDependencies) {
-  return {};
-}
