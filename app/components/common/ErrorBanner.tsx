@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useErrorAnnouncement } from '../../hooks/common/useErrorAnnouncement';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { Banner } from './Banner';
 
@@ -7,16 +8,18 @@ interface ErrorBannerProps {
   onRetry?(): void;
 }
 
-/** Shows a failed action in place, where a toast would be hidden behind a sheet. */
+/** Shows a failed action in place, for as long as it stands. */
 export function ErrorBanner({ error, onRetry }: ErrorBannerProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (!error) return null;
+  const message = error ? getErrorMessage(error) : null;
+  useErrorAnnouncement(message);
+  if (message === null) return null;
   return (
     <Banner
       tone="danger"
       icon="alert-circle-outline"
-      title={getErrorMessage(error)}
+      title={message}
       action={onRetry && { label: t('retry'), onPress: onRetry }}
     />
   );

@@ -42,6 +42,7 @@ export function PagedList<Item>({
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
       ItemSeparatorComponent={Divider}
+      keyboardShouldPersistTaps="handled"
       onEndReached={loadNextPage}
       // New items arrive at the top, where they should be seen.
       maintainVisibleContentPosition={{ disabled: true }}

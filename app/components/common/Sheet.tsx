@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ColorsContext, radius, sizes, useColors } from '../../config/theme';
+import { useFocusedInputScroll } from '../../hooks/common/useFocusedInputScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const SLIDE_DURATION_MS = 220;
+const PANEL_PADDING = 16;
 
 interface SheetProps {
   isVisible: boolean;
@@ -46,10 +48,23 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isVi
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { scrollViewRef, contentRef, scrollToFocusedInput } =
+    useFocusedInputScroll(isKeyboardVisible);
+  const bottomPadding = Math.max(insets.bottom, PANEL_PADDING);
+  // In landscape the keyboard leaves room for a field and the footer, but not for the header too.
+  const hasHeader = !isKeyboardVisible || height > width;
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top + 16 }]}
+      // The keyboard covers the home indicator, so it may also cover the padding that clears it.
+      keyboardVerticalOffset={PANEL_PADDING - bottomPadding}
+      style={[
+        styles.backdrop,
+        { backgroundColor: colors.scrim, paddingTop: hasHeader ? insets.top + 16 : insets.top },
+      ]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
@@ -60,22 +75,27 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, 'isVi
           {
             backgroundColor: colors.background,
             borderColor: colors.border,
-            paddingBottom: Math.max(insets.bottom, 16),
+            paddingBottom: bottomPadding,
           },
         ]}
       >
-        <View style={styles.header}>
-          <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('close')} onPress={onClose} />
-        </View>
+        {hasHeader && (
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
+        )}
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+          onLayout={scrollToFocusedInput}
         >
-          {children}
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            {children}
+          </View>
         </ScrollView>
         {footer ? <View style={styles.content}>{footer}</View> : null}
       </Animated.View>
@@ -90,7 +110,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 520,
     gap: 12,
-    paddingTop: 16,
+    paddingTop: PANEL_PADDING,
     borderTopWidth: 1,
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,

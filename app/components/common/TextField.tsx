@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, sizes, typography, useColors } from '../../config/theme';
+import { useErrorAnnouncement } from '../../hooks/common/useErrorAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -30,6 +31,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.border;
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

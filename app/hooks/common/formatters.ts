@@ -55,6 +55,7 @@ export function createFormatters(locale: string, t: TFunction) {
   }
 
   return {
+    locale,
     formatDate,
     formatDay,
     formatAge,

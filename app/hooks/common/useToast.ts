@@ -4,6 +4,7 @@ import { Toast } from 'react-native-toast-notifications';
 import { useErrorMessage } from './useErrorMessage';
 
 function showToast(message: string, type: 'success' | 'danger'): void {
+  Toast.hideAll();
   Toast.show(message, { type });
   AccessibilityInfo.announceForAccessibility(message);
 }
