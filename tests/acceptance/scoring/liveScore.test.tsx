@@ -8,10 +8,12 @@ import {
   getLeftTeamName,
   getPanel,
   getScore,
+  openAsGuest,
   playSets,
   scoreRallies,
   scoreTo,
   startGuestMatch,
+  startMatch,
 } from './matchActions';
 
 afterEach(() => jest.restoreAllMocks());
@@ -172,6 +174,18 @@ describe('leaving the match', () => {
     expect(await screen.findByRole('summary', { name: 'Home win, 2–0' })).toBeOnTheScreen();
   });
 
+  test('a second tap after the match-winning one lands on nothing', async () => {
+    await startGuestMatch();
+    await playSets([25, 0]);
+    scoreTo(25, 0);
+
+    fireEvent.press(screen.getByLabelText('Home: 2 sets won, Winner'));
+
+    expect(screen.queryByLabelText(/^Point for/)).toBeNull();
+    expect(screen.queryByText('Match summary')).toBeNull();
+    expect(await screen.findByLabelText('Points: Home 50, Away 0')).toBeOnTheScreen();
+  });
+
   test('the screen stays awake only while the board is open', async () => {
     const { services } = await startGuestMatch();
     expect(services.scoreboardDisplay.getIsActive()).toBe(true);
@@ -180,6 +194,16 @@ describe('leaving the match', () => {
 
     await waitFor(() => expect(services.scoreboardDisplay.getIsActive()).toBe(false));
   });
+});
+
+test('only the board rotates', async () => {
+  const { services } = await openAsGuest();
+  await screen.findByText('No matches yet');
+  expect(services.scoreboardDisplay.getCanRotate()).toBe(false);
+
+  await startMatch();
+
+  expect(services.scoreboardDisplay.getCanRotate()).toBe(true);
 });
 
 test('a point gives one haptic tick', async () => {
