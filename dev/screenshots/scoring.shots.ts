@@ -134,6 +134,7 @@ test('deciding set with long names', async ({ openPhone, t, capture }) => {
   await enterNames();
   await capture(page, 'scoring-new-match-long-names');
   await press('scoring:newMatch.start');
+  await capture(page, 'scoring-live-long-names');
   for (const set of [2, 3, 4, 5]) {
     await (set % 2 === 0 ? score(25, 10) : score(11, 25));
     if (set < 5) await press('scoring:setBreak.start', { set });
@@ -150,6 +151,14 @@ test('deciding set with long names', async ({ openPhone, t, capture }) => {
   await capture(page, 'scoring-side-change-offline');
   await rotate();
   await capture(page, 'scoring-landscape-side-change');
+  await rotate();
+
+  await press('scoring:board.close');
+  await capture(page, 'home-resume-long-names');
+  await press('home:resume.action');
+  await score(7, 4);
+  await getControl(page, t('home:summary.shareCard')).waitFor();
+  await capture(page, 'home-summary-long-names');
 });
 
 test("a co-scorer's view", async ({ openPhone, t, capture }) => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Scoreboard } from '../../hooks/scoring/useScoreboard';
 import { useScoreboardNavigation } from '../../hooks/scoring/useScoreboardNavigation';
 import { useVoiceSetting } from '../../hooks/scoring/useVoiceSetting';
@@ -27,10 +27,10 @@ export function BoardActions({ board, isStacked }: BoardActionsProps) {
     if (state.status === 'finished')
       return <Button label={t('board.summary')} onPress={openSummary} style={fillStyle} />;
     return (
-      <>
+      <View style={[styles.viewerActions, fillStyle]}>
         <ScorerLabel match={match} />
         <TakeOverButton match={match} />
-      </>
+      </View>
     );
   }
   // The watch is scoring through this phone, and its banner offers Take over.
@@ -78,4 +78,8 @@ function Toolbar({ board }: Pick<BoardActionsProps, 'board'>) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, startSet: { flex: 1, minHeight: 60 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  viewerActions: { gap: 8 },
+  startSet: { flex: 1, minHeight: 60 },
+});

@@ -11,17 +11,16 @@ interface BoardSheetsProps {
   isLandscape: boolean;
 }
 
-/** A sheet that edits the match closes when this phone can no longer score. */
 export function BoardSheets({ board, isLandscape }: BoardSheetsProps) {
-  const { sheet, canPlay } = board;
+  const { sheet } = board;
   return (
     <>
       <BoardMenu board={board} isLandscape={isLandscape} />
       {sheet?.name === 'rallyLog' && <RallyLogSheet board={board} />}
       {sheet?.name === 'court' && <CourtSheet board={board} initialPlayer={sheet.player} />}
-      {canPlay && sheet?.name === 'timeout' && <TimeoutSheet board={board} />}
-      {canPlay && sheet?.name === 'lineups' && <LineupSheet board={board} />}
-      {canPlay && sheet?.name === 'firstServer' && <FirstServerSheet board={board} />}
+      {sheet?.name === 'timeout' && <TimeoutSheet board={board} />}
+      {sheet?.name === 'lineups' && <LineupSheet board={board} />}
+      {sheet?.name === 'firstServer' && <FirstServerSheet board={board} />}
     </>
   );
 }

@@ -62,5 +62,5 @@ export function BreakTimer({ state: { timer, isDecidingSet, currentSet }, size }
 const styles = StyleSheet.create({
   timer: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute' },
-  caption: { maxWidth: '72%', marginTop: -4 },
+  caption: { maxWidth: '64%', marginTop: -4 },
 });

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { DOUBLE_TAP_WINDOW_MS } from '../../hooks/scoring/useScoreboardEffects';
 
-/** Ignores touches at first, so that a second tap on the panel that it replaces lands on nothing. */
+/** Ignores touches at first, so that a second tap on the control that it replaces lands on nothing. */
 export function DoubleTapGuard({ style, ...props }: ViewProps) {
   const [isGuarding, setIsGuarding] = useState(true);
   useEffect(() => {

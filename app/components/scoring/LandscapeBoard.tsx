@@ -30,7 +30,9 @@ export function LandscapeBoard({ board }: LandscapeBoardProps) {
             <BreakTimer state={state} size={Math.min(height * 0.62, width * 0.25)} />
           </View>
         ) : (
-          <ScorePanel key={sides[0]} board={board} team={sides[0]} />
+          <View style={styles.fill}>
+            <ScorePanel key={sides[0]} board={board} team={sides[0]} />
+          </View>
         )}
 
         <View style={styles.controls}>
@@ -60,14 +62,17 @@ export function LandscapeBoard({ board }: LandscapeBoardProps) {
         </View>
 
         {state.isSetBreak ? (
-          <DoubleTapGuard style={styles.nextSet}>
+          <DoubleTapGuard key="setBreak" style={styles.nextSet}>
             <ScrollView alwaysBounceVertical={false}>
               <NextSetCard board={board} />
             </ScrollView>
             {canPlay && <StartSetButton board={board} style={styles.startSet} />}
           </DoubleTapGuard>
         ) : (
-          <ScorePanel key={sides[1]} board={board} team={sides[1]} />
+          // This panel replaces Start set, so a double tap on that button would score a point.
+          <DoubleTapGuard key="panel" style={styles.fill}>
+            <ScorePanel key={sides[1]} board={board} team={sides[1]} />
+          </DoubleTapGuard>
         )}
       </View>
     </View>
@@ -76,6 +81,7 @@ export function LandscapeBoard({ board }: LandscapeBoardProps) {
 
 const styles = StyleSheet.create({
   board: { flex: 1, gap: 8, padding: 12 },
+  fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row', gap: 12 },
   controls: { width: 148, gap: 8 },
   status: { flexGrow: 1, gap: 8 },

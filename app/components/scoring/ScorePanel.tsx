@@ -73,9 +73,9 @@ export function ScorePanel({
             color={onFill}
             align="center"
             numberOfLines={nameLayout.lineCount}
-            maxFontSizeMultiplier={1.15}
+            allowFontScaling={false}
           >
-            {names[team]}
+            {nameLayout.texts[team]}
           </Text>
         </View>
         <View style={styles.setMarkers}>

@@ -29,8 +29,6 @@ export function ScorerLabel({ match: { controllerUserId } }: ScorerLabelProps) {
 
 const styles = StyleSheet.create({
   label: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,8 +5,6 @@ import type { TeamNames } from '../../hooks/scoring/teamNames';
 import { Icon, Text, Touchable } from '../common';
 import { TEAM_COLORS } from './teamColors';
 
-const LONG_NAME_LENGTH = 16;
-
 interface TeamChoiceProps {
   label: string;
   names: TeamNames;
@@ -16,6 +14,7 @@ interface TeamChoiceProps {
   background?: ColorName;
 }
 
+/** Two options side by side, or one above the other when a name needs the full width. */
 export function TeamChoice({
   label,
   names,
@@ -24,7 +23,6 @@ export function TeamChoice({
   background = 'surface',
 }: TeamChoiceProps) {
   const colors = useColors();
-  const hasLongName = Math.max(names.A.length, names.B.length) > LONG_NAME_LENGTH;
   return (
     <View style={styles.field}>
       <Text variant="secondaryStrong" color="textMuted">
@@ -43,13 +41,16 @@ export function TeamChoice({
               onPress={() => onChange(team)}
               style={[styles.option, { backgroundColor: colors[isSelected ? fill : background] }]}
             >
-              {isSelected && <Icon name="checkmark-circle" size={20} color={onFill} />}
+              <Icon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                size={20}
+                color={isSelected ? onFill : 'textMuted'}
+              />
               <Text
                 variant="bodyStrong"
-                size={hasLongName ? 14 : 16}
                 color={isSelected ? onFill : 'text'}
-                align="center"
-                numberOfLines={2}
+                numberOfLines={1}
+                ellipsizeMode="middle"
                 style={styles.name}
               >
                 {names[team]}
@@ -67,14 +68,14 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   option: {
     flexGrow: 1,
-    flexBasis: 112,
-    minWidth: 0,
+    minWidth: '48%',
+    maxWidth: '100%',
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 8,
+    paddingLeft: 12,
+    paddingRight: 6,
     paddingVertical: 4,
     borderRadius: radius.medium,
   },

@@ -5,16 +5,19 @@ const MAX_SHORT_NAME_LENGTH = 16;
 
 export type TeamNames = Record<Team, string>;
 
-export function getTeamNames({ teamAName, teamBName }: MatchView): TeamNames {
+export function getTeamNames({
+  teamAName,
+  teamBName,
+}: Pick<MatchView, 'teamAName' | 'teamBName'>): TeamNames {
   return { A: teamAName, B: teamBName };
 }
 
 /** Shortens a name inside a sentence, where truncating the line would cut off the meaning. */
-export function shortenName(name: string): string {
+export function shortenName(name: string, maxLength = MAX_SHORT_NAME_LENGTH): string {
   const characters = [...name];
-  if (characters.length <= MAX_SHORT_NAME_LENGTH) return name;
+  if (characters.length <= maxLength) return name;
   return `${characters
-    .slice(0, MAX_SHORT_NAME_LENGTH - 1)
+    .slice(0, maxLength - 1)
     .join('')
     .trimEnd()}…`;
 }

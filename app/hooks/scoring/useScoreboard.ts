@@ -19,6 +19,9 @@ export type ScoreboardSheet =
   | { name: 'menu' | 'timeout' | 'rallyLog' | 'lineups' | 'firstServer' }
   | { name: 'court'; player?: CourtPlayer };
 
+/** These sheets close when this phone can no longer score. */
+const EDITING_SHEET_NAMES: ScoreboardSheet['name'][] = ['timeout', 'lineups', 'firstServer'];
+
 export interface CourtPlayer {
   team: Team;
   slot: number;
@@ -36,6 +39,9 @@ export function useScoreboard(match: MatchView) {
   const sideChangeNotice = useSideChangeNotice(state);
 
   const isScorer = match.isController && !isScoredOnWatch;
+  const canPlay = isScorer && state.status === 'live';
+  if (sheet && !canPlay && EDITING_SHEET_NAMES.includes(sheet.name)) setSheet(null);
+
   const isMirrored = mirroredMatchId.value === match.id;
   const leftTeam = isMirrored ? getOpposingTeam(state.leftTeam) : state.leftTeam;
 
@@ -62,7 +68,7 @@ export function useScoreboard(match: MatchView) {
     sides: [leftTeam, getOpposingTeam(leftTeam)] as const,
     /** True while this phone, not another phone or the watch, keeps the score. */
     isScorer,
-    canPlay: isScorer && state.status === 'live',
+    canPlay,
     sideChangeNotice,
     sheet,
     openSheet: (nextSheet: ScoreboardSheet) => setSheet(nextSheet),

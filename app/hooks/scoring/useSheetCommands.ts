@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { MatchCommandInput } from '../../../models/scoring';
 import { useMatchActions } from '../matches/useMatchActions';
 
-/** Applies commands from a sheet, which shows a refusal itself because it covers toasts. */
+/** Applies commands from a sheet, which stays open and shows a refusal beside the input. */
 export function useSheetCommands(matchId: string) {
   const { applyCommand } = useMatchActions();
   const [error, setError] = useState<unknown>(null);

@@ -4,17 +4,27 @@ import { writeFixtureLeague } from '../../support/leagues';
 import { createTestServices, pressButton, renderApp } from '../../support/renderApp';
 import { createTestAccount, createTestUser } from '../../support/users';
 
-async function chooseFixture() {
+async function openHomeWithFixture() {
   const user = await createTestUser({ displayName: 'Harbour VC' });
   const { key } = await writeFixtureLeague(
     user,
     await createTestAccount({ displayName: 'Riverside' }),
   );
   renderApp(createTestServices({ backend: user.backend }));
+  return { user, key };
+}
+
+async function chooseFixture() {
+  const league = await openHomeWithFixture();
   await pressButton('New match');
   await pressButton(/^League fixture/);
   await pressButton(/^Riverside/, 'radio');
-  return { user, key };
+  return league;
+}
+
+async function fetchFixtureLinks(userId: string) {
+  const { docs } = await firestore.collection('matches').where('ownerId', '==', userId).get();
+  return docs.map((snapshot) => snapshot.get('leagueFixture'));
 }
 
 test('a league fixture fills in both teams and fixes the format', async () => {
@@ -31,11 +41,17 @@ test('a match started for a fixture reaches the server with its link', async () 
 
   await pressButton('Start match');
 
-  await waitFor(async () => {
-    const { docs } = await firestore
-      .collection('matches')
-      .where('ownerId', '==', user.userId)
-      .get();
-    expect(docs.map((snapshot) => snapshot.get('leagueFixture'))).toEqual([key]);
-  });
+  await waitFor(async () => expect(await fetchFixtureLinks(user.userId)).toEqual([key]));
+});
+
+test("a match started from the fixture's screen is linked without a choice", async () => {
+  const { user, key } = await openHomeWithFixture();
+  await pressButton(/^(Next|No result yet): Riverside/);
+  await pressButton('Score this match');
+  await screen.findByText(/as set by the league/);
+
+  await pressButton('Start match');
+
+  expect(await screen.findByLabelText(/^Point for Riverside/)).toBeOnTheScreen();
+  await waitFor(async () => expect(await fetchFixtureLinks(user.userId)).toEqual([key]));
 });

@@ -75,7 +75,7 @@ export async function pressInBreak(
   });
 }
 
-export async function enterToss(team: Team): Promise<void> {
+async function enterToss(team: Team): Promise<void> {
   const name = TEAM_NAMES[team];
   await pressInBreak(name, 'radio', () =>
     expect(screen.getByRole('radio', { name })).toBeChecked(),

@@ -99,3 +99,17 @@ test('gives a co-scorer the score buttons after one tap on Take over', async () 
 
   expect(await screen.findByLabelText(/^Point for Harbour VC: 10 points/)).toBeOnTheScreen();
 });
+
+test('does not reopen a sheet that closed when another phone took over', async () => {
+  const { sendCommands } = await openJoinedMatch(createLogAtScore(10, 8), { isCoScorer: true });
+  await pressButton('Take over');
+  await screen.findByLabelText(/^Point for Harbour VC/);
+  await chooseMenuItem('Line-ups');
+  await screen.findByText('Save line-ups');
+  await sendCommands(POINT_A, POINT_A);
+
+  await pressButton('Take over');
+
+  await screen.findByLabelText(/^Point for Harbour VC: 12 points/);
+  expect(screen.queryByText('Save line-ups')).toBeNull();
+});

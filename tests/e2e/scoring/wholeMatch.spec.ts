@@ -83,3 +83,14 @@ test('the landscape board scores, calls a timeout and undoes it', async ({ openP
   await expect(page.getByRole('timer')).toBeHidden();
   await expectScore(page, 2, 1);
 });
+
+test('a double tap on Start set in landscape scores no point', async ({ openPhone }) => {
+  const page = await openPhone();
+  await startGuestMatch(page, 'bo3');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await scoreSet(page, 25, 0);
+
+  await getControl(page, 'Start set 2').dblclick();
+
+  await expectScore(page, 0, 0);
+});
