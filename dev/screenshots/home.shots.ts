@@ -26,3 +26,18 @@ test('season', async ({ openPhone, capture, t }) => {
   await getControl(page, t('more')).click();
   await capture(page, 'home-summary-menu');
 });
+
+test('crash', async ({ openPhone, capture, t, expectedConsoleMessages }) => {
+  expectedConsoleMessages.push(/simulated crash/);
+  const page = await openPhone();
+  await getControl(page, t('account:welcome.guest')).click();
+  await page.evaluate(() => {
+    window.standIns.scoreboardDisplay.activate = () => {
+      throw new Error('simulated crash');
+    };
+  });
+  await getControl(page, t('home:newMatch')).click();
+  await getControl(page, t('scoring:newMatch.start')).click();
+  await getText(page, t('crash.title')).waitFor();
+  await capture(page, 'home-crash');
+});

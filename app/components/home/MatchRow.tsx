@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MatchView } from '../../../models/matches';
-import { getSetWinner } from '../../../models/scoring';
+import { getSetWinner, TEAMS } from '../../../models/scoring';
 import { useColors } from '../../config/theme';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { Ball, ResultBadge, Text, Touchable } from '../common';
@@ -22,9 +22,9 @@ export function MatchRow({ match, onPress, ...props }: MatchRowProps) {
   const { formatDay } = useFormatters();
   const result = match.winner ? RESULTS_BY_WINNER[match.winner] : 'unfinished';
   const setWinners = match.sets.map(getSetWinner);
-  const setsScore = ['A', 'B']
-    .map((team) => setWinners.filter((winner) => winner === team).length)
-    .join('–');
+  const setsScore = TEAMS.map((team) => setWinners.filter((winner) => winner === team).length).join(
+    '–',
+  );
   const isOwn = match.role === 'owner';
   const title = isOwn ? match.opponent : `${match.teamAName} – ${match.teamBName}`;
   const day = formatDay(match.startedAt);

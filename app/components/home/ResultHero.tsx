@@ -3,13 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import type { MatchView } from '../../../models/matches';
 import { deriveMatchState } from '../../../models/scoring';
 import { radius, useColors } from '../../config/theme';
+import { getTeamNames, shortenName } from '../../hooks/scoring/teamNames';
 import { Ball, Icon, Overline, Text } from '../common';
+
+const MAX_HEADLINE_NAME_LENGTH = 16;
 
 const COLORS_BY_WINNER = {
   A: { background: 'teamA', foreground: 'onTeamA' },
   B: { background: 'teamB', foreground: 'onTeamB' },
   none: { background: 'hero', foreground: 'white' },
 } as const;
+
+// What a column beside the score holds on the narrowest phone without breaking a word.
+const MAX_COLUMN_WORD_LENGTH = 9;
+const MAX_COLUMN_NAME_LENGTH = 20;
+
+function fitsBesideScore(name: string): boolean {
+  return (
+    name.length <= MAX_COLUMN_NAME_LENGTH &&
+    name.split(' ').every((word) => word.length <= MAX_COLUMN_WORD_LENGTH)
+  );
+}
 
 interface ResultHeroProps {
   match: Pick<MatchView, 'log' | 'teamAName' | 'teamBName'>;
@@ -21,16 +35,23 @@ export function ResultHero({ match }: ResultHeroProps) {
   const colors = useColors();
   const { winner, setsWon } = deriveMatchState(match.log);
   const { background, foreground } = COLORS_BY_WINNER[winner ?? 'none'];
-  const headline = winner
-    ? t('summary.winner', { team: winner === 'A' ? match.teamAName : match.teamBName })
-    : t('common:result.unfinished');
+  const getHeadline = (maxNameLength: number) =>
+    winner
+      ? t('summary.winner', { team: shortenName(getTeamNames(match)[winner], maxNameLength) })
+      : t('common:result.unfinished');
   const setsScore = `${setsWon.A}–${setsWon.B}`;
+  const teamNames = [match.teamAName, match.teamBName];
+  const score = (
+    <Text variant="number" size={72} color={foreground} align="center" allowFontScaling={false}>
+      {setsScore}
+    </Text>
+  );
 
   return (
     <View
       accessible
       role="summary"
-      aria-label={`${headline}, ${setsScore}`}
+      aria-label={`${getHeadline(Infinity)}, ${setsScore}`}
       style={[styles.hero, { backgroundColor: colors[background] }]}
     >
       <View style={styles.watermark}>
@@ -51,26 +72,48 @@ export function ResultHero({ match }: ResultHeroProps) {
           numberOfLines={2}
           style={styles.shrink}
         >
-          {headline}
+          {getHeadline(MAX_HEADLINE_NAME_LENGTH)}
         </Overline>
       </View>
-      <View style={styles.score}>
-        <Text
-          variant="bodyStrong"
-          color={foreground}
-          align="right"
-          numberOfLines={3}
-          style={styles.team}
-        >
-          {match.teamAName}
-        </Text>
-        <Text variant="number" size={72} color={foreground} allowFontScaling={false}>
-          {setsScore}
-        </Text>
-        <Text variant="bodyStrong" color={foreground} numberOfLines={3} style={styles.team}>
-          {match.teamBName}
-        </Text>
-      </View>
+      {teamNames.every(fitsBesideScore) ? (
+        <View style={styles.score}>
+          <Text
+            variant="bodyStrong"
+            color={foreground}
+            align="right"
+            maxFontSizeMultiplier={1.1}
+            style={styles.team}
+          >
+            {match.teamAName}
+          </Text>
+          {score}
+          <Text
+            variant="bodyStrong"
+            color={foreground}
+            maxFontSizeMultiplier={1.1}
+            style={styles.team}
+          >
+            {match.teamBName}
+          </Text>
+        </View>
+      ) : (
+        <>
+          {score}
+          {teamNames.map((name, index) => (
+            <Text
+              key={index}
+              variant="heading"
+              size={18}
+              color={foreground}
+              align="center"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
+              {name}
+            </Text>
+          ))}
+        </>
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import type { MatchView } from '../../../models/matches';
 import { deriveMatchState, getPoints, TEAMS } from '../../../models/scoring';
 import { ColorsContext, darkColors, radius, useColors } from '../../config/theme';
 import { useFormatters } from '../../hooks/common/useFormatters';
+import { getTeamNames } from '../../hooks/scoring/teamNames';
 import { Button, Overline, Text } from '../common';
 import { UploadStatusBadge } from '../matches/UploadStatusBadge';
 
@@ -19,7 +20,7 @@ export function ResumeCard({ match }: ResumeCardProps) {
   const { formatAge } = useFormatters();
   const { sets, currentSet } = deriveMatchState(match.log);
   const isScoredElsewhere = match.status === 'live' && !match.isController;
-  const teamNames = { A: match.teamAName, B: match.teamBName };
+  const teamNames = getTeamNames(match);
   const scoreLabel = `${match.teamAName} ${currentSet.pointsA}–${currentSet.pointsB} ${match.teamBName}`;
 
   return (
@@ -45,18 +46,20 @@ export function ResumeCard({ match }: ResumeCardProps) {
               <Text variant="section" numberOfLines={1} style={styles.fill}>
                 {teamNames[team]}
               </Text>
-              {sets.slice(0, -1).map((set) => (
-                <Text
-                  key={set.index}
-                  variant="number"
-                  size={20}
-                  color="textMuted"
-                  align="right"
-                  style={styles.setPoints}
-                >
-                  {getPoints(set, team)}
-                </Text>
-              ))}
+              <View style={styles.sets}>
+                {sets.slice(0, -1).map((set) => (
+                  <Text
+                    key={set.index}
+                    variant="number"
+                    size={18}
+                    color="textMuted"
+                    align="right"
+                    style={styles.setPoints}
+                  >
+                    {getPoints(set, team)}
+                  </Text>
+                ))}
+              </View>
               <Text variant="number" size={38} align="right" style={styles.points}>
                 {getPoints(currentSet, team)}
               </Text>
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
   stripe: { width: 5, height: 28, borderRadius: radius.pill },
-  setPoints: { minWidth: 20 },
-  points: { minWidth: 44 },
+  sets: { flexDirection: 'row', gap: 4 },
+  setPoints: { minWidth: 19 },
+  points: { minWidth: 38 },
 });

@@ -36,9 +36,13 @@ export function SummaryActions({ match }: SummaryActionsProps) {
   }
 
   function resumeMatch() {
-    if (match.isController && match.status !== 'live')
-      applyCommand(match.id, { type: 'resumeMatch' });
-    openBoard();
+    try {
+      if (match.isController && match.status !== 'live')
+        applyCommand(match.id, { type: 'resumeMatch' });
+      openBoard();
+    } catch (error) {
+      showError(error);
+    }
   }
 
   if (!isOwner && !match.isController) return null;
@@ -52,7 +56,7 @@ export function SummaryActions({ match }: SummaryActionsProps) {
           icon="repeat"
           title={t('summary.rematch')}
           onPress={() =>
-            requireMatchAllowance(() => navigation.navigate('NewMatch', { rematchOf: match.id }))
+            requireMatchAllowance(() => navigation.replace('NewMatch', { rematchOf: match.id }))
           }
         />
       )}

@@ -59,6 +59,16 @@ test('starts a rematch at 0–0', async () => {
   expect(getScore()).toBe('0–0');
 });
 
+test('returns to Home when a rematch is paused', async () => {
+  await finishMatch();
+  await pressButton('Rematch');
+  await pressButton('Start match');
+
+  await pressButton('Pause');
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
 test('lists the finished match on Home', async () => {
   await finishMatch();
 
