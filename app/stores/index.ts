@@ -27,7 +27,7 @@ export function createStores(services: Services) {
     ...createCourtsStores(services, baseStores),
     ...createLogbookStores(services, baseStores),
     ...createLeaguesStores(services, baseStores),
-    ...createNotificationsStores(services, baseStores),
+    ...createNotificationsStores(services),
     ...createNativeStores(services, baseStores),
   };
 }

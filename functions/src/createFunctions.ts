@@ -13,6 +13,6 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createMatchesFunctions(),
     ...createSharingFunctions(dependencies),
     ...createLeaguesFunctions(),
-    ...createCommunityFunctions(dependencies),
+    ...createCommunityFunctions(),
   };
 }
