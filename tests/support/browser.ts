@@ -1,6 +1,7 @@
 import '../../dev/emulatorEnvironment';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { PORTS } from '../../dev/config';
+import { trackFirestoreChannels } from './firestoreChannels';
 
 export { expect };
 
@@ -12,9 +13,6 @@ const PREVIEW_NOTICES = [
   /Reduced motion setting is enabled/,
 ];
 
-/** Time for the request that ends a stream, which the SDK sends without awaiting it. */
-const CLOSE_REQUEST_MS = 200;
-
 interface BrowserFixtures {
   /** Console errors and warnings that the test causes on purpose. */
   expectedConsoleMessages: RegExp[];
@@ -22,27 +20,18 @@ interface BrowserFixtures {
   openPhone(userId?: string): Promise<Page>;
 }
 
-/** The emulator keeps queueing snapshots for a page that closes without ending its streams. */
-async function closePhone(page: Page): Promise<void> {
-  if (!page.isClosed()) {
-    await page.context().setOffline(false);
-    await page.evaluate(() => window.closeBackend?.());
-    await page.waitForTimeout(CLOSE_REQUEST_MS);
-  }
-  await page.context().close();
-}
-
 /** Playwright's `test`, which also fails on any console error or warning. */
 export const test = base.extend<BrowserFixtures>({
   expectedConsoleMessages: async ({}, provide) => provide([]),
 
   openPhone: async ({ browser, expectedConsoleMessages }, provide) => {
-    const pages: Page[] = [];
+    const closeFunctions: (() => Promise<void>)[] = [];
     const messages: string[] = [];
 
     await provide(async (userId) => {
       const page = await (await browser.newContext()).newPage();
-      pages.push(page);
+      const endChannels = trackFirestoreChannels(page);
+      closeFunctions.push(() => page.context().close().then(endChannels));
       page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
       page.on('console', (message) => {
         if (['error', 'warning'].includes(message.type())) messages.push(message.text());
@@ -58,7 +47,7 @@ export const test = base.extend<BrowserFixtures>({
     const unexpectedMessages = messages.filter(
       (message) => !ignoredPatterns.some((pattern) => pattern.test(message)),
     );
-    for (const page of pages) await closePhone(page);
+    for (const closePhone of closeFunctions) await closePhone();
     expect([...new Set(unexpectedMessages)]).toEqual([]);
   },
 });
