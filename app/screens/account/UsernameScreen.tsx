@@ -48,12 +48,15 @@ export function UsernameScreen() {
     <Screen
       header={null}
       footer={
-        <Button
-          label={t('common:continue')}
-          disabled={status !== 'available'}
-          isLoading={isClaiming}
-          onPress={claimUsername}
-        />
+        <>
+          <TermsNotice />
+          <Button
+            label={t('common:continue')}
+            disabled={status !== 'available'}
+            isLoading={isClaiming}
+            onPress={claimUsername}
+          />
+        </>
       }
     >
       <View style={styles.intro}>
@@ -97,9 +100,6 @@ export function UsernameScreen() {
         label={t('username.otherAccount')}
         onPress={signOut.mutate}
       />
-      <View style={styles.terms}>
-        <TermsNotice />
-      </View>
     </Screen>
   );
 }
@@ -107,5 +107,4 @@ export function UsernameScreen() {
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: 8, paddingTop: 24 },
   message: { maxWidth: 250 },
-  terms: { flexGrow: 1, justifyContent: 'flex-end' },
 });
