@@ -3,6 +3,9 @@ import type { PostCursor } from './posts';
 /** Loads up to `limit` items after `cursor`, in the order of `compareNewestFirst`. */
 export type PageSource<Item> = (cursor: PostCursor | null, limit: number) => Promise<Item[]>;
 
+/** With many sources a share is about one item, and chance alone gives some sources several. */
+const BATCH_MARGIN = 3;
+
 /** Firestore's order for `startedAt` descending, then document id descending. */
 export function compareNewestFirst(first: PostCursor, second: PostCursor): number {
   if (first.startedAt !== second.startedAt) return second.startedAt - first.startedAt;
@@ -14,7 +17,8 @@ export function compareNewestFirst(first: PostCursor, second: PostCursor): numbe
  * Returns the newest `count` items of all sources after `cursor`.
  *
  * Reading `count` items from every source would mostly read items that are then discarded. So each
- * source first gives twice its share, and only one whose whole batch is on the page is read again.
+ * source first gives twice its share plus `BATCH_MARGIN`, and only one whose whole batch is on the
+ * page is read again.
  */
 export async function mergePages<Item extends PostCursor>(
   sources: PageSource<Item>[],
@@ -22,7 +26,7 @@ export async function mergePages<Item extends PostCursor>(
   count: number,
 ): Promise<Item[]> {
   const selectNewest = (items: Item[]) => [...items].sort(compareNewestFirst).slice(0, count);
-  const batchSize = Math.min(count, Math.ceil((2 * count) / sources.length));
+  const batchSize = Math.min(count, Math.ceil((2 * count) / sources.length) + BATCH_MARGIN);
   const batches = await Promise.all(
     sources.map(async (load) => ({ load, items: await load(cursor, batchSize) })),
   );

@@ -8,22 +8,24 @@ export const POST_PAGE_SIZE = 20;
 
 const MAX_LIVE_IDLE_MS = 2 * 60 * 60 * 1000;
 
-/** The fields of a match that the feed shows. */
-export const postedMatchSchema = matchDocumentSchema.pick({
-  id: true,
-  ownerId: true,
-  teamAName: true,
-  teamBName: true,
-  venueText: true,
-  visibility: true,
-  startedAt: true,
-  updatedAt: true,
-  status: true,
-  winner: true,
-  sets: true,
-  likeCount: true,
-  commentCount: true,
-});
+/**
+ * The fields of a match that the feed shows. Its texts are plain strings, because the security rules
+ * accept a few that `nameSchema` refuses, and one such match must not fail a follower's whole page.
+ */
+export const postedMatchSchema = matchDocumentSchema
+  .pick({
+    id: true,
+    ownerId: true,
+    visibility: true,
+    startedAt: true,
+    updatedAt: true,
+    status: true,
+    winner: true,
+    sets: true,
+    likeCount: true,
+    commentCount: true,
+  })
+  .extend({ teamAName: z.string(), teamBName: z.string(), venueText: z.string().nullable() });
 export type PostedMatch = z.infer<typeof postedMatchSchema>;
 
 const postSchema = postedMatchSchema.extend({ owner: playerSchema, isLiked: z.boolean() });

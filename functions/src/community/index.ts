@@ -1,4 +1,3 @@
-import type { FunctionDependencies } from '../dependencies';
 import { blockPlayer } from './blockPlayer';
 import { deleteComment } from './deleteComment';
 import { getPlayerProfile } from './getPlayerProfile';
@@ -8,7 +7,7 @@ import { removeFollower } from './removeFollower';
 import { submitReport } from './submitReport';
 import { onCommentWritten, onFollowCreated, onLikeWritten } from './triggers';
 
-export function createCommunityFunctions(_dependencies: FunctionDependencies) {
+export function createCommunityFunctions() {
   return {
     listPosts,
     getPost,

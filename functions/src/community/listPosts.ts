@@ -6,7 +6,9 @@ import {
   POST_PAGE_SIZE,
   postedMatchSchema,
   type PageSource,
+  type PostCursor,
   type PostedMatch,
+  type PostPage,
 } from '../../../models/community';
 import type { Visibility } from '../../../models/matches';
 import { createCallable } from '../callable';
@@ -60,7 +62,11 @@ async function createProfileSources(
   return visibilities.length > 0 ? [createMatchSource([ownerId], visibilities)] : [];
 }
 
-export const listPosts = createCallable(listPostsCallable, async ({ ownerId, cursor }, userId) => {
+/** Returns a page of `userId`'s feed, or with `ownerId` of that player's profile. */
+export async function readPostPage(
+  { ownerId, cursor }: { ownerId?: string; cursor: PostCursor | null },
+  userId: string,
+): Promise<PostPage> {
   const sources = await (ownerId
     ? createProfileSources(userId, ownerId)
     : createFeedSources(userId));
@@ -71,4 +77,6 @@ export const listPosts = createCallable(listPostsCallable, async ({ ownerId, cur
     posts: await buildPosts(matches.slice(0, POST_PAGE_SIZE), userId),
     nextCursor: lastMatch ? { startedAt: lastMatch.startedAt, id: lastMatch.id } : null,
   };
-});
+}
+
+export const listPosts = createCallable(listPostsCallable, readPostPage);

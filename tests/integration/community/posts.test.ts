@@ -96,6 +96,14 @@ describe('the feed', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
+  test('loads when a team name is a no-break space, which the rules accept', async () => {
+    const matchId = await writeSharedMatch(owner);
+    await getMatchReference(matchId).update({ teamBName: '\u00a0' });
+    await writeFollow(reader, owner);
+
+    expect(await listPostIds()).toEqual([matchId]);
+  });
+
   test("marks the reader's like", async () => {
     const matchId = await writeSharedMatch(owner);
     await writeFollow(reader, owner);
