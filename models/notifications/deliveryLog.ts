@@ -6,7 +6,7 @@ const MAX_COMMIT_DELAY_MS = 5 * 60_000;
 
 /** The latest notifications that raised an alert. Any older one counts as delivered too. */
 export const deliveryLogSchema = z.array(z.object({ id: z.string(), createdAt: z.number() }));
-export type DeliveryLog = z.infer<typeof deliveryLogSchema>;
+type DeliveryLog = z.infer<typeof deliveryLogSchema>;
 
 type DeliveredNotification = Pick<AppNotification, 'id' | 'createdAt'>;
 

@@ -6,6 +6,7 @@ import {
   isDelivered,
   type AppNotification,
 } from '../../../models/notifications';
+import { reconnectFirestore } from '../../api/backend';
 import { fetchPlayer } from '../../api/community/players';
 import { fetchUnreadNotifications } from '../../api/notifications/notifications';
 import { createI18n } from '../../locales';
@@ -61,24 +62,24 @@ export function createNotificationDelivery(
   }
 
   /** `unread` is `userId`'s unread notifications, newest first. */
-  function deliver(userId: string, unread: AppNotification[]): Promise<void> {
-    return enqueue(async () => {
-      const record = await readRecord();
-      if (record?.userId !== userId) return;
-      let { log } = record;
-      if (log === null) return writeRecord({ ...record, log: unread.reduce(addDelivery, []) });
+  async function showNewAlerts(userId: string, unread: AppNotification[]): Promise<void> {
+    const record = await readRecord();
+    if (record?.userId !== userId) return;
+    let { log } = record;
+    if (log === null) return writeRecord({ ...record, log: unread.reduce(addDelivery, []) });
 
-      for (const notification of [...unread].reverse()) {
-        if (isDelivered(log, notification)) continue;
-        await showAlert(notification, record.language);
-        log = addDelivery(log, notification);
-        await writeRecord({ ...record, log });
-      }
-    });
+    for (const notification of [...unread].reverse()) {
+      if (isDelivered(log, notification)) continue;
+      await showAlert(notification, record.language);
+      log = addDelivery(log, notification);
+      await writeRecord({ ...record, log });
+    }
   }
 
   return {
-    deliver,
+    deliver(userId: string, unread: AppNotification[]): Promise<void> {
+      return enqueue(() => showNewAlerts(userId, unread));
+    },
 
     start(userId: string, language: Language): Promise<void> {
       return enqueue(async () => {
@@ -99,7 +100,13 @@ export function createNotificationDelivery(
     async checkInBackground(): Promise<void> {
       await backend.auth.authStateReady();
       const userId = backend.auth.currentUser?.uid;
-      if (userId) await deliver(userId, await fetchUnreadNotifications(backend, userId));
+      if (!userId) return;
+      await enqueue(async () => {
+        // A process that resumes from suspension has not noticed that its stream is closed, and
+        // would answer the query from the listener's last snapshot.
+        await reconnectFirestore(backend);
+        await showNewAlerts(userId, await fetchUnreadNotifications(backend, userId));
+      });
     },
   };
 }

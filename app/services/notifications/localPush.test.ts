@@ -19,6 +19,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -29,7 +30,7 @@ function createSystemNotification(identifier: string, data: Record<string, unkno
   return { request: { identifier, content: { data } } } as Notifications.Notification;
 }
 
-const ALERT = createSystemNotification(FOLLOW.id, { notification: FOLLOW });
+const ALERT = createSystemNotification(FOLLOW.id, { notificationJson: JSON.stringify(FOLLOW) });
 const LOCK_SCREEN_SCORE = createSystemNotification('score', { matchId: 'match' });
 
 beforeEach(() => jest.clearAllMocks());
@@ -49,6 +50,14 @@ test.each([
     expect(registerTaskAsync).toHaveBeenCalledTimes(taskCount);
   },
 );
+
+test('show requests a sound and passes its data as a string', async () => {
+  await createLocalPush().show({ notification: FOLLOW, title: 'Title', body: null });
+
+  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall?.[0]).toMatchObject({
+    content: { sound: true, data: ALERT.request.content.data },
+  });
+});
 
 test('unregister stops the check and leaves the lock screen score', async () => {
   jest

@@ -26,7 +26,8 @@ const CHECK_INTERVAL_MINUTES = 15;
 
 /** Returns undefined for the app's other system notifications, such as the lock screen score. */
 function parseNotification({ request }: Notification): AppNotification | undefined {
-  return notificationSchema.safeParse(request.content.data?.notification).data;
+  const json = request.content.data?.notificationJson;
+  return typeof json === 'string' ? notificationSchema.safeParse(JSON.parse(json)).data : undefined;
 }
 
 /** Android reports `denied` before it has ever asked, so only `canAskAgain` tells a refusal. */
@@ -83,7 +84,14 @@ export function createLocalPush(): Push {
     async show({ notification, title, body }) {
       await scheduleNotificationAsync({
         identifier: notification.id,
-        content: { title, body, data: { notification } },
+        content: {
+          title,
+          body,
+          // iOS plays no sound unless the content has one.
+          sound: true,
+          // iOS stores `data` as a property list, which has no null, and `leagueName` can be null.
+          data: { notificationJson: JSON.stringify(notification) },
+        },
         trigger: { channelId: CHANNEL_ID },
       });
     },

@@ -1,10 +1,9 @@
 import { createStore } from 'zustand';
 import { z } from 'zod';
 import type { Services } from '../../services';
-import type { BaseStores } from '../baseStores';
 import { createPersistedStore } from '../persistedStore';
 
-export function createNotificationsStores({ storage }: Services, _stores: BaseStores) {
+export function createNotificationsStores({ storage }: Services) {
   return {
     unreadCount: createStore(() => 0),
     /** Android allows a second prompt, which only the user's own request should use. */

@@ -1,3 +1,4 @@
+import { disableNetwork } from 'firebase/firestore';
 import {
   fetchNotifications,
   fetchUnreadNotifications,
@@ -53,6 +54,16 @@ test("the background check raises a notification in the user's language", async 
   await backgroundProcess.checkInBackground();
 
   expect(backgroundProcess.getTitles()).toEqual(['Tom & Co gefällt dein Spiel']);
+});
+
+test('the background check reconnects a client that has lost its stream', async () => {
+  const phone = await createSignedInPhone();
+  await disableNetwork(user.backend.firestore);
+  await writeLike();
+
+  await phone.checkInBackground();
+
+  expect(phone.getTitles()).toEqual(['Tom & Co liked your match']);
 });
 
 test('the listener and a concurrent background check raise it once', async () => {
