@@ -13,7 +13,7 @@ interface FakePushState {
   shownMessages: PushMessage[];
 }
 
-/** Records calls in `store`. `open` acts as a tap on an alert. */
+/** Records calls in `store`. `open` acts as a tap on an alert, also before the app is rendered. */
 function createFakePush() {
   const store = createStore<FakePushState>(() => ({
     permission: 'undetermined',
@@ -23,6 +23,7 @@ function createFakePush() {
     shownMessages: [],
   }));
   const listeners = new Set<(notification: AppNotification) => void>();
+  let launchNotification: AppNotification | null = null;
 
   const push: Push = {
     getPermission: async () => store.getState().permission,
@@ -41,6 +42,8 @@ function createFakePush() {
     show: async (message) =>
       store.setState(({ shownMessages }) => ({ shownMessages: [...shownMessages, message] })),
     onReceive(listener) {
+      if (launchNotification) listener(launchNotification);
+      launchNotification = null;
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
@@ -48,8 +51,10 @@ function createFakePush() {
   return {
     ...push,
     store,
-    open: (notification: AppNotification) =>
-      listeners.forEach((listener) => listener(notification)),
+    open(notification: AppNotification) {
+      if (listeners.size === 0) launchNotification = notification;
+      listeners.forEach((listener) => listener(notification));
+    },
   };
 }
 

@@ -10,7 +10,7 @@ export function NotificationList() {
   const { t } = useTranslation(['notifications', 'community']);
   const navigation = useNavigation();
   const query = useNotifications();
-  const openNotification = useOpenNotification();
+  const openNotification = useOpenNotification('list');
   return (
     <PagedList
       query={query}

@@ -9,14 +9,17 @@ import { useStores } from '../../context/StoresContext';
 import { useUserId } from '../account/useUserId';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useToast } from '../common/useToast';
+import { useRefetchOnFocus } from '../community/useRefetchOnFocus';
 import { notificationKeys } from './queryKeys';
 
 export function useNotifications() {
   const { backend } = useServices();
   const userId = useUserId();
-  return usePagedQuery(notificationKeys.list, (cursor) =>
+  const query = usePagedQuery(notificationKeys.list, (cursor) =>
     fetchNotifications(backend, userId, cursor),
   );
+  useRefetchOnFocus(query.refetch);
+  return query;
 }
 
 export function useUnreadCount(): number {

@@ -24,7 +24,7 @@ export function useNotificationsLifecycle(): void {
   const queryClient = useQueryClient();
   const permission = usePushPermission();
   const registerPush = useRegisterPush();
-  const openNotification = useOpenNotification();
+  const openNotification = useOpenNotification('alert');
   const { showError } = useToast();
 
   const reportError = useEffectEvent((error: unknown) => {

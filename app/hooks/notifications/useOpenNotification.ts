@@ -1,44 +1,60 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { AppNotification } from '../../../models/notifications';
 import { ApiError, getErrorReason } from '../../api/apiError';
 import { markNotificationRead } from '../../api/notifications/notifications';
 import { useServices } from '../../context/ServicesContext';
-import type { RootNavigation } from '../../navigation/params';
+import type { RootParams } from '../../navigation/params';
+import { useDismissSheet } from '../common/useDismissSheet';
 import { useToast } from '../common/useToast';
 
-function openSubject(navigation: RootNavigation, notification: AppNotification): void {
+type ScreenTarget = { [Name in keyof RootParams]: [Name, RootParams[Name]] }[keyof RootParams];
+
+function getSubjectScreen(notification: AppNotification): ScreenTarget {
   switch (notification.type) {
     case 'like':
     case 'comment':
-      return navigation.navigate('MatchPost', { matchId: notification.matchId });
+      return ['MatchPost', { matchId: notification.matchId }];
     case 'follow':
-      return navigation.navigate('Profile', { userId: notification.actorId });
+      return ['Profile', { userId: notification.actorId }];
     case 'leagueInvite':
     case 'leagueJoinRequest':
-      return navigation.navigate('Tabs', { screen: 'Leagues' }, { pop: true });
+      return ['Tabs', { screen: 'Leagues' }];
     case 'leagueJoinAccepted':
     case 'leagueHandedOver':
     case 'leagueSeasonStarted':
-      return navigation.navigate('LeagueDetail', { leagueId: notification.leagueId });
+      return ['LeagueDetail', { leagueId: notification.leagueId }];
     case 'challenge':
-      return navigation.navigate('WorldRanking');
+      return ['WorldRanking', undefined];
     default:
-      return navigation.navigate('Fixture', {
-        leagueId: notification.leagueId,
-        fixtureId: notification.fixtureId,
-      });
+      return ['Fixture', { leagueId: notification.leagueId, fixtureId: notification.fixtureId }];
   }
 }
 
+type NotificationSource = 'list' | 'alert';
+
+function createOpenAction(notification: AppNotification, source: NotificationSource) {
+  const [name, params] = getSubjectScreen(notification);
+  if (name === 'Tabs') return StackActions.popTo(name, params);
+  // An alert can be tapped on any screen. `navigate` would reuse a current screen of the same name,
+  // and move its state, such as an unsent comment, to the new subject.
+  return source === 'alert'
+    ? StackActions.push(name, params)
+    : CommonActions.navigate(name, params);
+}
+
 /** Returns a function that marks a notification as read and opens its subject. */
-export function useOpenNotification(): (notification: AppNotification) => void {
-  const navigation = useNavigation<RootNavigation>();
+export function useOpenNotification(
+  source: NotificationSource,
+): (notification: AppNotification) => void {
+  const navigation = useNavigation();
+  const dismissSheet = useDismissSheet();
   const { backend } = useServices();
   const { showError } = useToast();
   return useCallback(
     (notification) => {
-      openSubject(navigation, notification);
+      if (source === 'alert') dismissSheet();
+      navigation.dispatch(createOpenAction(notification, source));
       if (notification.read) return;
       markNotificationRead(backend, notification.id).catch((error: unknown) => {
         // The rules refuse the update when the notification was deleted with its subject.
@@ -49,6 +65,6 @@ export function useOpenNotification(): (notification: AppNotification) => void {
         );
       });
     },
-    [navigation, backend, showError],
+    [navigation, dismissSheet, source, backend, showError],
   );
 }

@@ -4,7 +4,8 @@ import { getMatchReference } from '../../../functions/src/matches/matchDocuments
 import { writeComment, writeFollow, writeSharedMatch } from '../../support/community';
 import { openTab, pressButton } from '../../support/renderApp';
 import { createTestAccount, createTestUser, type TestUser } from '../../support/users';
-import { answerDialog, findButton, openApp, POST_LABEL, waitForNoText } from './communityActions';
+import { answerDialog } from '../scoring/matchActions';
+import { findButton, openApp, POST_LABEL, waitForNoText } from './communityActions';
 
 let owner: TestUser;
 let fan: TestUser;

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestServices, renderApp } from '../../support/renderApp';
 import type { TestUser } from '../../support/users';
 
@@ -15,8 +15,4 @@ export function findButton(name: string | RegExp) {
 
 export function waitForNoText(text: string): Promise<void> {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-}
-
-export async function answerDialog(name: string): Promise<void> {
-  await userEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
 }

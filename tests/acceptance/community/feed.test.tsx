@@ -8,7 +8,8 @@ import { deleteMatchCallable } from '../../../models/sync';
 import { writeFollow, writeSharedMatch } from '../../support/community';
 import { openTab, pressButton, renderApp } from '../../support/renderApp';
 import { createTestUser, type TestUser } from '../../support/users';
-import { answerDialog, findButton, openApp, POST_LABEL } from './communityActions';
+import { answerDialog } from '../scoring/matchActions';
+import { findButton, openApp, POST_LABEL } from './communityActions';
 
 let user: TestUser;
 let friend: TestUser;

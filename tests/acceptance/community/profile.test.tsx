@@ -7,7 +7,8 @@ import {
   type TestAccount,
   type TestUser,
 } from '../../support/users';
-import { answerDialog, findButton, openApp, POST_LABEL } from './communityActions';
+import { answerDialog } from '../scoring/matchActions';
+import { findButton, openApp, POST_LABEL } from './communityActions';
 
 let user: TestUser;
 let follower: TestAccount;

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StandInServices } from '../../../dev/services';
 import { buildNotification, type NotificationInput } from '../../../models/notifications';
 import { readNotifications, writeNotification, writeSharedMatch } from '../../support/community';
@@ -9,7 +9,8 @@ import {
   type TestAccount,
   type TestUser,
 } from '../../support/users';
-import { answerDialog, findButton } from '../community/communityActions';
+import { answerDialog } from '../scoring/matchActions';
+import { findButton } from '../community/communityActions';
 
 let user: TestUser;
 let actor: TestAccount;
@@ -29,8 +30,14 @@ const getPushState = () => services.push.store.getState();
 /** Opens the app with one unread notification, which shows that the listener has started. */
 async function openWithNotification(input: NotificationInput = { ...getUsers(), type: 'follow' }) {
   await writeNotification(input);
-  renderApp(services);
+  const app = renderApp(services);
   await findButton('Notifications, 1 unread');
+  return app;
+}
+
+/** Taps an alert that is marked as read, so that it needs no document. */
+function tapAlert(input: NotificationInput) {
+  act(() => services.push.open({ ...buildNotification(input, 1), read: true }));
 }
 
 describe('the list', () => {
@@ -72,6 +79,20 @@ describe('the list', () => {
     await pressButton(/^Unread, Riverside .*City League/);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('drops the notifications of a player who is blocked from it', async () => {
+    await openWithNotification();
+    await pressButton(/^Notifications/);
+    await pressButton(/Riverside started following you/);
+
+    await pressButton('More');
+    await pressButton('Block Riverside');
+    await answerDialog('Block');
+    await screen.findByText('You blocked this player');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
   });
 
   test('clears the badge when all are marked as read', async () => {
@@ -136,14 +157,34 @@ describe('alerts', () => {
     expect(await screen.findByLabelText('Add a comment')).toBeOnTheScreen();
   });
 
+  test('an alert that launches the app opens its subject', async () => {
+    const app = await openWithNotification();
+    app.unmount();
+
+    services.push.open(buildNotification({ ...getUsers(), type: 'follow' }, 1));
+    renderApp(services);
+
+    expect(await screen.findByText(`@${actor.username}`)).toBeOnTheScreen();
+  });
+
+  test('an alert for another match leaves an unsent comment on its own match', async () => {
+    const firstMatchId = await writeSharedMatch(user);
+    const secondMatchId = await writeSharedMatch(user, { teamBName: 'Eastgate' });
+    await openWithNotification();
+    tapAlert({ ...getUsers(), type: 'like', matchId: firstMatchId });
+    fireEvent.changeText(await screen.findByLabelText('Add a comment'), 'Great set');
+
+    tapAlert({ ...getUsers(), type: 'like', matchId: secondMatchId });
+    await waitFor(() => expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue(''));
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Add a comment')).toHaveDisplayValue('Great set');
+  });
+
   test("another account's alert opens nothing", async () => {
     await openWithNotification();
 
-    act(() =>
-      services.push.open(
-        buildNotification({ type: 'follow', userId: 'other-user', actorId: actor.userId }, 1),
-      ),
-    );
+    tapAlert({ type: 'follow', userId: 'other-user', actorId: actor.userId });
 
     expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
   });
