@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useBlockedIds } from '../../hooks/community/useBlockedIds';
 import { useComments } from '../../hooks/community/useComments';
 import { Button, ErrorBanner, QueryContent, Skeleton, Text } from '../common';
 import { CommentRow } from './CommentRow';
@@ -12,15 +13,29 @@ interface CommentListProps {
 export function CommentList({ matchId, matchOwnerId }: CommentListProps) {
   const { t } = useTranslation('community');
   const query = useComments(matchId);
+  const blockedIdsQuery = useBlockedIds();
+  const skeleton = <Skeleton rowCount={2} />;
   return (
     <View style={styles.list}>
-      <QueryContent query={query} skeleton={<Skeleton rowCount={2} />}>
+      <QueryContent query={query} skeleton={skeleton}>
         {(comments) => (
           <>
-            {comments.length === 0 && <Text color="textMuted">{t('comments.empty')}</Text>}
-            {comments.map((comment) => (
-              <CommentRow key={comment.id} comment={comment} matchOwnerId={matchOwnerId} />
-            ))}
+            {comments.length === 0 ? (
+              <Text color="textMuted">{t('comments.empty')}</Text>
+            ) : (
+              <QueryContent query={blockedIdsQuery} skeleton={skeleton}>
+                {(blockedIds) =>
+                  comments.map((comment) => (
+                    <CommentRow
+                      key={comment.id}
+                      comment={comment}
+                      matchOwnerId={matchOwnerId}
+                      isBlocked={blockedIds.includes(comment.userId)}
+                    />
+                  ))
+                }
+              </QueryContent>
+            )}
             <ErrorBanner error={query.error} onRetry={query.refetch} />
           </>
         )}

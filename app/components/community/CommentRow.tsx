@@ -6,7 +6,6 @@ import { canDeleteComment, type MatchComment } from '../../../models/community';
 import { sizes } from '../../config/theme';
 import { useUserId } from '../../hooks/account/useUserId';
 import { useFormatters } from '../../hooks/common/useFormatters';
-import { useIsBlocked } from '../../hooks/community/useBlockedIds';
 import { useDeleteComment } from '../../hooks/community/useComments';
 import { usePlayerActions } from '../../hooks/community/usePlayerActions';
 import { ActionSheet, IconButton, Text, Touchable } from '../common';
@@ -16,14 +15,15 @@ import { ReportSheet } from './ReportSheet';
 interface CommentRowProps {
   comment: MatchComment;
   matchOwnerId: string;
+  /** True when the user has blocked the comment's author. */
+  isBlocked: boolean;
 }
 
-export function CommentRow({ comment, matchOwnerId }: CommentRowProps) {
+export function CommentRow({ comment, matchOwnerId, isBlocked }: CommentRowProps) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const { formatAge } = useFormatters();
   const userId = useUserId();
-  const isBlocked = useIsBlocked(comment.userId);
   const { name, runAction } = usePlayerActions(comment.userId);
   const deleteComment = useDeleteComment(comment.matchId);
   const [openSheet, setOpenSheet] = useState<'actions' | 'report' | null>(null);

@@ -49,7 +49,6 @@ export function FollowButton({ userId, isCompact }: FollowButtonProps) {
       icon={isCompact ? undefined : isFollowing ? 'checkmark' : 'add'}
       label={t(isFollowing ? 'follow.following' : 'follow.follow')}
       aria-label={t(isFollowing ? 'follow.unfollowLabel' : 'follow.followLabel', { name })}
-
       onPress={toggleFollow}
     />
   );

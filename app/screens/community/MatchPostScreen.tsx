@@ -12,7 +12,6 @@ import {
 import { CommentComposer } from '../../components/community/CommentComposer';
 import { CommentList } from '../../components/community/CommentList';
 import { POST_CARD_HEIGHT, PostCard } from '../../components/community/PostCard';
-
 import { PostStats } from '../../components/community/PostStats';
 import { ReportSheet } from '../../components/community/ReportSheet';
 import { MatchPhotos } from '../../components/logbook/MatchPhotos';
