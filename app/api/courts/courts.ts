@@ -8,7 +8,7 @@ import {
   startAt,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import { geohashForLocation, geohashQueryBounds } from 'geofire-common';
+import { geohashForLocation } from 'geofire-common';
 import {
   courtFieldsSchema,
   courtSchema,
@@ -17,13 +17,7 @@ import {
 } from '../../../models/courts/court';
 import type { Backend } from '../backend';
 import { writeOwnDocument } from '../writeOwnDocument';
-import { getDistanceKm, sortCourtsByDistance } from './distance';
-
-export const MAX_SEARCH_RADIUS_KM = 50;
-/** Tried in order, so that a dense city costs no more reads than it needs. */
-const SEARCH_RADII_KM = [2, 10, MAX_SEARCH_RADIUS_KM];
-const MIN_RESULT_COUNT = 10;
-const MAX_RESULT_COUNT = 50;
+import { searchNearbyCourts } from './nearbySearch';
 
 /** Leaves out a document that fails the schema, so that one user's entry cannot break the list. */
 export function parseCourts({ docs }: QuerySnapshot): Court[] {
@@ -32,31 +26,14 @@ export function parseCourts({ docs }: QuerySnapshot): Court[] {
   );
 }
 
-async function fetchCourtsWithinRadius(
-  { firestore }: Backend,
-  center: Coordinates,
-  radiusKm: number,
-): Promise<Court[]> {
-  const snapshots = await Promise.all(
-    geohashQueryBounds([center.lat, center.lon], radiusKm * 1000).map(([start, end]) =>
-      getDocsFromServer(
-        query(collection(firestore, 'courts'), orderBy('geohash'), startAt(start), endAt(end)),
-      ),
-    ),
-  );
-  // Geohash ranges can overlap, and they cover more than the circle.
-  const courtsById = new Map(snapshots.flatMap(parseCourts).map((court) => [court.id, court]));
-  return [...courtsById.values()].filter((court) => getDistanceKm(center, court) <= radiusKm);
-}
-
 /** Returns the courts nearest to `center`, nearest first. */
-export async function fetchNearbyCourts(backend: Backend, center: Coordinates): Promise<Court[]> {
-  let courts: Court[] = [];
-  for (const radiusKm of SEARCH_RADII_KM) {
-    courts = await fetchCourtsWithinRadius(backend, center, radiusKm);
-    if (courts.length >= MIN_RESULT_COUNT) break;
-  }
-  return sortCourtsByDistance(courts, center).slice(0, MAX_RESULT_COUNT);
+export function fetchNearbyCourts({ firestore }: Backend, center: Coordinates): Promise<Court[]> {
+  const courtsByGeohash = query(collection(firestore, 'courts'), orderBy('geohash'));
+  return searchNearbyCourts(
+    ([start, end]) =>
+      getDocsFromServer(query(courtsByGeohash, startAt(start), endAt(end))).then(parseCourts),
+    center,
+  );
 }
 
 export function addCourt({ firestore }: Backend, court: Court, userId: string): Promise<void> {

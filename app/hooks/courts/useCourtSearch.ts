@@ -2,8 +2,9 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Coordinates } from '../../../models/courts/court';
 import type { Place } from '../../../models/courts/places';
-import { fetchNearbyCourts, MAX_SEARCH_RADIUS_KM } from '../../api/courts/courts';
+import { fetchNearbyCourts } from '../../api/courts/courts';
 import { getDistanceKm } from '../../api/courts/distance';
+import { MAX_SEARCH_RADIUS_KM } from '../../api/courts/nearbySearch';
 import { useServices } from '../../context/ServicesContext';
 import { useUserPosition } from './useUserPosition';
 
