@@ -8,7 +8,12 @@ import {
 import type { Coordinates } from '../../../models/courts/court';
 import type { Permission } from '../core/permission';
 
-const RECENT_POSITION = { maxAge: 60_000, requiredAccuracy: 100 };
+const RECENT_POSITION_OPTIONS = { maxAge: 60_000, requiredAccuracy: 100 };
+const CURRENT_POSITION_OPTIONS = {
+  accuracy: Accuracy.Balanced,
+  // Declining Android's dialog foregrounds the app, which retries the request and reopens it.
+  mayShowUserSettingsDialog: false,
+};
 
 export interface DeviceLocation extends Permission {
   /** Rejects if location services are off or no position is found. */
@@ -20,8 +25,8 @@ export const deviceLocation: DeviceLocation = {
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
   async getPosition() {
     const { coords } =
-      (await getLastKnownPositionAsync(RECENT_POSITION)) ??
-      (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+      (await getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ??
+      (await getCurrentPositionAsync(CURRENT_POSITION_OPTIONS));
     return { lat: coords.latitude, lon: coords.longitude };
   },
 };

@@ -35,7 +35,24 @@ test('requests Static Tiles with the token', () => {
   renderMap();
 
   expect(screen.UNSAFE_getByType(UrlTile).props.urlTemplate).toBe(
-    'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/512/{z}/{x}/{y}@2x?access_token=pk.test',
+    'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}@2x?access_token=pk.test',
+  );
+});
+
+test('declares the pixel size of the requested tiles', () => {
+  renderMap();
+
+  expect(screen.UNSAFE_getByType(UrlTile).props.tileSize).toBe(512);
+});
+
+test('moves the camera only once the map is ready', () => {
+  const { nativeMap } = renderMap();
+  expect(nativeMap.instance.animateToRegion).not.toHaveBeenCalled();
+
+  fireEvent(nativeMap, 'mapReady');
+
+  expect(nativeMap.instance.animateToRegion).toHaveBeenCalledWith(
+    expect.objectContaining({ latitude: 53.55, longitude: 10 }),
   );
 });
 

@@ -1,11 +1,14 @@
-import { useEffect, useRef, type ComponentType } from 'react';
+import { useEffect, useRef, useState, type ComponentType } from 'react';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import MapView, { Marker, UrlTile, type Region } from 'react-native-maps';
 import { MapboxAttribution } from './MapboxAttribution';
 import type { MapCamera, MapViewProps } from './mapView';
 
 const KM_PER_LATITUDE_DEGREE = 111;
-const TILE_SIZE = 512;
+/** Android draws every tile 256 points wide, so Mapbox's 512-point tiles would halve the labels. */
+const TILE_SIZE_POINTS = 256;
+/** The size of an `@2x` image. MapKit misplaces tiles whose size differs from `tileSize`. */
+const TILE_SIZE_PIXELS = 2 * TILE_SIZE_POINTS;
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function convertToRegion({ center, radiusKm }: MapCamera): Region {
@@ -28,11 +31,13 @@ export function createMapboxMap(accessToken: string): ComponentType<MapViewProps
     onMove,
   }: MapViewProps) {
     const mapRef = useRef<MapView>(null);
+    const [isMapReady, setIsMapReady] = useState(false);
     const styleId = useColorScheme() === 'dark' ? 'dark-v11' : 'streets-v12';
 
+    // The native map ignores camera commands until it is ready.
     useEffect(() => {
-      mapRef.current?.animateToRegion(convertToRegion(camera));
-    }, [camera]);
+      if (isMapReady) mapRef.current?.animateToRegion(convertToRegion(camera));
+    }, [camera, isMapReady]);
 
     return (
       <View style={StyleSheet.absoluteFill}>
@@ -47,14 +52,15 @@ export function createMapboxMap(accessToken: string): ComponentType<MapViewProps
           pitchEnabled={false}
           toolbarEnabled={false}
           moveOnMarkerPress={false}
+          onMapReady={() => setIsMapReady(true)}
           onRegionChangeComplete={({ latitude, longitude }) =>
             onMove({ lat: latitude, lon: longitude })
           }
         >
           <UrlTile
             key={styleId}
-            urlTemplate={`https://api.mapbox.com/styles/v1/mapbox/${styleId}/tiles/${TILE_SIZE}/{z}/{x}/{y}@2x?access_token=${accessToken}`}
-            tileSize={TILE_SIZE}
+            urlTemplate={`https://api.mapbox.com/styles/v1/mapbox/${styleId}/tiles/${TILE_SIZE_POINTS}/{z}/{x}/{y}@2x?access_token=${accessToken}`}
+            tileSize={TILE_SIZE_PIXELS}
             shouldReplaceMapContent
           />
           {markers.map(({ id, coordinates, label, isSelected, content }) => (
