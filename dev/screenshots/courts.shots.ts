@@ -21,6 +21,19 @@ test('courts', async ({ openPhone, capture, t }) => {
   await capture(page, 'courts-add');
 });
 
+test('courts without map keys', async ({ openPhone, capture, t }) => {
+  const page = await openPhone(SAMPLE_ACCOUNTS.harbour.userId);
+  await page.evaluate(() => {
+    window.standIns.maps.MapView = null;
+  });
+  await getControl(page, t('home:courts')).click();
+  await getControl(page, /^Old Town Gym/).click();
+  await capture(page, 'courts-no-map');
+
+  await getControl(page, t('courts:add.title')).click();
+  await capture(page, 'courts-no-map-add');
+});
+
 test('courts without location', async ({ openPhone, capture, t }) => {
   const page = await openPhone((await createTestAccount()).userId);
   await page.evaluate(() => window.standIns.location.setGranted(false));

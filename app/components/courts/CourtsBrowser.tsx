@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -32,6 +32,12 @@ export function CourtsBrowser({ addedCourt }: CourtsBrowserProps) {
   useEffect(() => {
     if (addedCourt) selectCourt(addedCourt);
   }, [addedCourt, selectCourt]);
+
+  // Going back from a court's details returns to the list.
+  usePreventRemove(selectedCourt !== null, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') selectCourt(null);
+    else navigation.dispatch(action);
+  });
 
   // Without a map, the only position that can be given to a new court is the user's own.
   const pinCenter = hasMap ? (movedCenter ?? camera?.center) : position;
@@ -95,14 +101,15 @@ export function CourtsBrowser({ addedCourt }: CourtsBrowserProps) {
       ) : (
         <>
           <CourtsMap explorer={explorer} />
-          {selectedCourt ? (
+          {selectedCourt && (
             <CourtDetails
               key={selectedCourt.id}
               court={selectedCourt}
               distanceOrigin={explorer.distanceOrigin}
               onClose={() => selectCourt(null)}
             />
-          ) : (
+          )}
+          {(!selectedCourt || !hasMap) && (
             <CourtList explorer={explorer} onAddCourt={openAddCourt} />
           )}
         </>

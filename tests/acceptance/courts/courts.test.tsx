@@ -63,13 +63,34 @@ test('opens a court from its pin', async () => {
   expect(screen.getByRole('heading', { name: 'North Hall' })).toBeOnTheScreen();
 });
 
-test('lists courts without map keys', async () => {
-  await openCourts((services) => {
+test('returns from a court’s details to the list on Back', async () => {
+  await openCourtDetails();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('radio', { name: 'Near you' })).toBeOnTheScreen();
+});
+
+describe('without map keys', () => {
+  function removeMap(services: StandInServices): void {
     services.maps.MapView = null;
+  }
+
+  test('lists courts', async () => {
+    await openCourts(removeMap);
+
+    expect(await screen.findByText('Pier Sands')).toBeOnTheScreen();
+    expect(screen.queryByTestId('stand-in-map')).toBeNull();
   });
 
-  expect(await screen.findByText('Pier Sands')).toBeOnTheScreen();
-  expect(screen.queryByTestId('stand-in-map')).toBeNull();
+  test('keeps the list below a court’s details', async () => {
+    await openCourts(removeMap);
+
+    await pressButton(/^Pier Sands/);
+
+    expect(screen.getByRole('heading', { name: 'Pier Sands' })).toBeOnTheScreen();
+    expect(screen.getByText('North Hall')).toBeOnTheScreen();
+  });
 });
 
 test('centres on the searched place when location is denied', async () => {
