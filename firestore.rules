@@ -146,6 +146,7 @@ service cloud.firestore {
     match /courts/{courtId} {
       allow read: if isSignedIn();
       allow create: if isUser(request.resource.data.createdBy)
+        && isPlayer(request.auth.uid)
         && courtId.matches('[A-Za-z0-9-]{1,128}')
         && request.resource.data.keys().hasOnly(['name', 'surface', 'lat', 'lon', 'geohash', 'createdBy'])
         && hasCourtFields(request.resource.data)
@@ -156,6 +157,7 @@ service cloud.firestore {
     match /profiles/{userId}/savedCourts/{courtId} {
       allow read, delete: if isUser(userId);
       allow create, update: if isUser(userId)
+        && isPlayer(userId)
         && courtId.matches('[A-Za-z0-9-]{1,128}')
         && request.resource.data.keys().hasOnly(['name', 'surface', 'lat', 'lon', 'createdBy'])
         && request.resource.data.get('createdBy', userId) == userId

@@ -29,7 +29,14 @@ const INVALID_FIELDS = [
   { isVerified: true },
 ];
 
-beforeEach(() => writeDocuments({ 'courts/hall': COURT, [SAVED_PATH]: FIELDS }));
+beforeEach(() =>
+  writeDocuments({
+    'publicProfiles/owner': { username: 'owner' },
+    'publicProfiles/stranger': { username: 'stranger' },
+    'courts/hall': COURT,
+    [SAVED_PATH]: FIELDS,
+  }),
+);
 
 describe('courts', () => {
   test('lets a signed-in user query by geohash', async () => {
@@ -44,6 +51,12 @@ describe('courts', () => {
 
   test('lets a user add a court as its creator', async () => {
     await assertSucceeds(setDoc(doc(getClient('owner'), 'courts/new'), COURT));
+  });
+
+  test('refuses a court from an account without a profile', async () => {
+    await assertFails(
+      setDoc(doc(getClient('no-profile'), 'courts/new'), { ...COURT, createdBy: 'no-profile' }),
+    );
   });
 
   test.each(['stranger', null])(
@@ -82,6 +95,12 @@ describe('savedCourts', () => {
     await assertSucceeds(getDoc(reference));
     await assertSucceeds(setDoc(reference, FIELDS));
     await assertSucceeds(deleteDoc(reference));
+  });
+
+  test('refuses a save by an account without a profile', async () => {
+    await assertFails(
+      setDoc(doc(getClient('no-profile'), 'profiles/no-profile/savedCourts/hall'), FIELDS),
+    );
   });
 
   test.each(['stranger', null])('refuses every access by %s', async (userId) => {
