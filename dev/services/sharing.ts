@@ -33,7 +33,8 @@ function createFakeIncomingLinks() {
   const listeners = new Set<(url: string) => void>();
   let launchUrl: string | null = null;
   return {
-    async takeLaunchUrl() {
+    /** Clears the URL, so that the next start is an ordinary launch. */
+    async getLaunchUrl() {
       const url = launchUrl;
       launchUrl = null;
       return url;

@@ -7,6 +7,7 @@ import { ApiError } from '../../api/apiError';
 import { useServices } from '../../context/ServicesContext';
 import { useStores } from '../../context/StoresContext';
 import { useAccount } from '../account/useAccount';
+import { useDismissSheet } from '../common/useDismissSheet';
 import { useToast } from '../common/useToast';
 import { getInviteRoute } from './getInviteRoute';
 
@@ -18,13 +19,16 @@ function useHeldInvite(): void {
   const { linkOrigin } = useServices().environment;
   const { isSignedIn } = useAccount();
   const { showError } = useToast();
+  const dismissSheet = useDismissSheet();
   const { value: heldInvite, setValue: setHeldInvite } = useStore(useStores().heldInvite);
 
   const openHeldInvite = useEffectEvent((url: string, receivedAt: number) => {
     setHeldInvite(null).catch(showError);
     const route = getInviteRoute(parseLink(linkOrigin, url));
     const isExpired = Date.now() - receivedAt > HELD_INVITE_LIFETIME_MS;
-    if (route && !isExpired) navigation.dispatch(StackActions.push(route.name, route.params));
+    if (!route || isExpired) return;
+    dismissSheet();
+    navigation.dispatch(StackActions.push(route.name, route.params));
   });
 
   useEffect(() => {
@@ -37,9 +41,10 @@ export function useSharingLifecycle(): void {
   const { t } = useTranslation('sharing');
   const navigation = useNavigation();
   const { environment, incomingLinks } = useServices();
-  const { heldInvite } = useStores();
+  const { heldInvite, launchUrl } = useStores();
   const { status } = useAccount();
   const { showMessage, showError } = useToast();
+  const dismissSheet = useDismissSheet();
   const isSignedOut = status === 'signedOut' || status === 'guest';
 
   useHeldInvite();
@@ -58,8 +63,9 @@ export function useSharingLifecycle(): void {
         else showMessage(t('links.alreadySignedIn'));
         return;
       case 'openMatch':
-        if (status === 'guest' || status === 'signedIn')
-          navigation.navigate('LiveMatch', { matchId: link.matchId }, { pop: true });
+        if (status !== 'guest' && status !== 'signedIn') return;
+        dismissSheet();
+        navigation.navigate('LiveMatch', { matchId: link.matchId }, { pop: true });
         return;
       default:
         // Other URLs, such as the development client's and sign-in callbacks, belong to libraries.
@@ -74,7 +80,7 @@ export function useSharingLifecycle(): void {
   });
 
   useEffect(() => {
-    void incomingLinks.takeLaunchUrl().then((url) => url && handleUrl(url));
+    void launchUrl.takeUrl().then((url) => url && handleUrl(url));
     return incomingLinks.subscribe((url) => handleUrl(url));
-  }, [incomingLinks]);
+  }, [incomingLinks, launchUrl]);
 }

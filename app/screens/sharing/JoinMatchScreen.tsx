@@ -16,7 +16,9 @@ export function JoinMatchScreen({ navigation, route }: ScreenProps<'JoinMatch'>)
   useEffect(() => {
     if (!joinedMatch) return;
     const { matchId, role } = joinedMatch;
-    navigation.replace(role === 'recipient' ? 'MatchDetail' : 'LiveMatch', { matchId });
+    if (role === 'recipient') navigation.replace('MatchDetail', { matchId });
+    // Reuses an open board, and replaces this screen if there is none.
+    else navigation.popTo('LiveMatch', { matchId });
   }, [joinedMatch, navigation]);
 
   function renderContent() {

@@ -1,5 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
-import { createIncomingLinks, type IncomingLinks } from './incomingLinks';
+import { incomingLinks, type IncomingLinks } from './incomingLinks';
 import { qrScanner, type QrScanner } from './qrScanner';
 
 export interface SharingServices {
@@ -9,5 +9,5 @@ export interface SharingServices {
 }
 
 export function createSharingServices(): SharingServices {
-  return { qrScanner, incomingLinks: createIncomingLinks(), readClipboard: () => getStringAsync() };
+  return { qrScanner, incomingLinks, readClipboard: () => getStringAsync() };
 }

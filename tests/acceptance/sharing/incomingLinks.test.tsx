@@ -39,6 +39,31 @@ test('opens a match invite while the app runs', async () => {
   expect(await findJoinedBoard()).toBeOnTheScreen();
 });
 
+test('closes an open sheet before it opens an invite', async () => {
+  const { services } = await openAsUser();
+  await pressButton('Scan QR');
+  await screen.findByLabelText('Invite link');
+
+  await tapLink(services, await createInviteUrl());
+  await findJoinedBoard();
+
+  expect(screen.queryByLabelText('Invite link', { includeHiddenElements: true })).toBeNull();
+});
+
+test('keeps one board when the same invite is opened twice', async () => {
+  const { services } = await openAsUser();
+  const url = await createInviteUrl();
+  await tapLink(services, url);
+  await findJoinedBoard();
+
+  await tapLink(services, url);
+  await findJoinedBoard();
+
+  expect(
+    screen.getAllByLabelText(/^Harbour VC: 10 points/, { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});
+
 test('opens a match invite from a cold start', async () => {
   const services = createTestServices({ backend: (await createTestUser()).backend });
   await tapLink(services, await createInviteUrl());
