@@ -36,7 +36,7 @@ test('charts the lead of the chosen set', async () => {
   await pressButton(/^Choose a set/);
   await pressButton('Set 1', 'radio');
 
-  expect(screen.getByText('Largest lead: Home 25, Away 0')).toBeOnTheScreen();
+  expect(screen.getByText('Largest lead: Home (25), Away (0)')).toBeOnTheScreen();
 });
 
 test('returns to the board at match point after an undo', async () => {
