@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { storedRecordSchema, type StoredRecord } from '../../../models/sync';
+import { hasUnsentChanges, storedRecordSchema, type StoredRecord } from '../../../models/sync';
 import type { WriteQueue } from './writeQueue';
 
 const cursorsSchema = z.object({
@@ -18,6 +18,26 @@ function getAccountPrefix(userId: string): string {
   return `matches/${userId}/`;
 }
 
+interface RecordEntry {
+  key: string;
+  record: StoredRecord;
+}
+
+/**
+ * A record that an app update has made readable again meets the copy downloaded in its place.
+ * Returns the one to use, and removes the other unless it also holds unsent changes.
+ */
+function resolveDuplicate(
+  queue: WriteQueue,
+  copy: RecordEntry,
+  original?: RecordEntry,
+): RecordEntry {
+  if (!original) return copy;
+  const [kept, other] = hasUnsentChanges(copy.record) ? [copy, original] : [original, copy];
+  if (!hasUnsentChanges(other.record)) queue.write(other.key, null);
+  return kept;
+}
+
 /** Reads one account's records, and returns them with the means to write that account's keys. */
 export async function loadAccountStorage(queue: WriteQueue, userId: string) {
   const prefix = getAccountPrefix(userId);
@@ -26,23 +46,22 @@ export async function loadAccountStorage(queue: WriteQueue, userId: string) {
   const storedCursors = cursorsSchema.safeParse(values.get(cursorsKey)).data;
   values.delete(cursorsKey);
 
-  const records: StoredRecord[] = [];
-  const keysById = new Map<string, string>();
+  const entriesById = new Map<string, RecordEntry>();
   const unreadableKeys = new Set<string>();
   for (const [key, value] of values) {
     const { data: record } = storedRecordSchema.safeParse(value);
-    if (record) {
-      records.push(record);
-      keysById.set(record.id, key);
-    } else {
-      unreadableKeys.add(key);
-    }
+    if (record)
+      entriesById.set(
+        record.id,
+        resolveDuplicate(queue, { key, record }, entriesById.get(record.id)),
+      );
+    else unreadableKeys.add(key);
   }
   const unreadableCount = unreadableKeys.size;
 
   /** The server's copy of an unreadable record gets a new key, so the original is never overwritten. */
   function getRecordKey(matchId: string): string {
-    let key = keysById.get(matchId) ?? `${prefix}records/${matchId}`;
+    let key = entriesById.get(matchId)?.key ?? `${prefix}records/${matchId}`;
     while (unreadableKeys.has(key)) key += '+';
     return key;
   }
@@ -52,7 +71,7 @@ export async function loadAccountStorage(queue: WriteQueue, userId: string) {
     storedCursors?.unreadableCount === unreadableCount ? storedCursors.updatedAt : INITIAL_CURSORS;
 
   return {
-    records,
+    records: [...entriesById.values()].map(({ record }) => record),
     unreadableCount,
     writeRecord: (matchId: string, record: StoredRecord | null) =>
       queue.write(getRecordKey(matchId), record),
