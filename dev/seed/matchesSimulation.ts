@@ -27,7 +27,7 @@ export function createRandom(seed: number): () => number {
   };
 }
 
-export interface SimulatedMatch extends MatchSetup {
+interface SimulatedMatch extends MatchSetup {
   id: string;
   startedAt: number;
   favourite: Team;

@@ -21,14 +21,14 @@ export const rallyDocumentSchema = z.object({
   createdAt: z.number(),
   deviceId: idSchema,
 });
-export type RallyDocument = z.infer<typeof rallyDocumentSchema>;
+type RallyDocument = z.infer<typeof rallyDocumentSchema>;
 
 type DerivedRallyFields = Pick<
   RallyDocument,
   'setIndex' | 'seq' | 'winner' | 'servingTeam' | 'serverSlot'
 >;
 
-export interface RallyChanges {
+interface RallyChanges {
   /** Fields to merge into each document. A corrected rally keeps its id, time and device. */
   writes: (DerivedRallyFields & Partial<RallyDocument>)[];
   deletedSeqs: number[];

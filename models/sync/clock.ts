@@ -1,6 +1,6 @@
 const MIN_CORRECTION_MS = 1000;
 
-export interface ClockSample {
+interface ClockSample {
   /** Device time at which the request left. */
   sentAt: number;
   /** Device time at which the response arrived. */
