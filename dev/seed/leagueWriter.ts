@@ -91,6 +91,7 @@ async function buildLeague(memberIds: string[], overrides: Partial<League>): Pro
     season: 1,
     nextSeasonId: null,
     roundCount: 0,
+    pendingRoundRobin: null,
     searchTerms: town ? buildSearchTerms(`${name} ${town}`) : {},
     createdAt: Date.now(),
     ...overrides,

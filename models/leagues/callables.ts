@@ -10,6 +10,8 @@ import { sheetSetSchema, sideSchema } from './result';
 
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 80;
+/** For the callables that write or delete a whole schedule: up to 4,032 fixtures. */
+export const BULK_WRITE_TIMEOUT_SECONDS = 300;
 const MAX_SET_COUNT = 5;
 
 const leagueKeySchema = z.object({ leagueId: idSchema });

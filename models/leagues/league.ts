@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { matchFormatSchema } from '../scoring';
 import { idSchema, MAX_NAME_LENGTH, nameSchema } from '../text';
+import { roundRobinOptionsSchema } from './fixture';
 
 /** The world ranking has members and fixtures under this id, but no league document. */
 export const WORLD_LEAGUE_ID = 'world';
@@ -49,6 +50,14 @@ export const leagueSetupSchema = z
 
 export type LeagueSetup = z.infer<typeof leagueSetupSchema>;
 
+const roundRobinPlanSchema = z.object({
+  id: idSchema,
+  teamIds: z.array(idSchema),
+  options: roundRobinOptionsSchema,
+});
+
+export type RoundRobinPlan = z.infer<typeof roundRobinPlanSchema>;
+
 /** A `leagues/{id}` document. */
 export const leagueSchema = z.object({
   id: idSchema,
@@ -64,6 +73,8 @@ export const leagueSchema = z.object({
   season: z.int(),
   nextSeasonId: idSchema.nullable(),
   roundCount: z.int(),
+  /** Set until every fixture of the round robin is written, so that a failed run can be resumed. */
+  pendingRoundRobin: roundRobinPlanSchema.nullable().default(null),
   /** Word prefixes of a local league's name and town, each mapped to true. */
   searchTerms: z.record(z.string(), z.literal(true)),
   createdAt: z.number(),

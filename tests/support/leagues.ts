@@ -2,7 +2,7 @@ import '../../dev/emulatorEnvironment';
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import { callFunction } from '../../app/api/callFunction';
-import { writeLeague, type LeagueSeed } from '../../dev/seed/leagueWriter';
+import { writeLeague, type LeagueSeed, type SeedTeam } from '../../dev/seed/leagueWriter';
 import { firestore } from '../../functions/src/firebase';
 import {
   getFixtureReference,
@@ -26,7 +26,7 @@ import { SAMPLE_SETUP } from '../../models/matches/testing';
 import type { MatchCommandInput, MatchFormat } from '../../models/scoring';
 import { createCommand, createMatchInputs, type SetPoints } from '../../models/scoring/testing';
 import { syncMatchCallable } from '../../models/sync';
-import type { TestAccount, TestUser } from './users';
+import { createUniqueName, type TestAccount, type TestUser } from './users';
 
 export const WEEKLY_ROUND_ROBIN = {
   legCount: 1,
@@ -40,6 +40,14 @@ export function callAs<Request extends z.ZodType, Response extends z.ZodType>(
   input: z.input<Request>,
 ) {
   return callFunction(user.backend, definition, input);
+}
+
+/** Creates teams that have no account. */
+export function createFillerTeams(count: number): SeedTeam[] {
+  return Array.from({ length: count }, () => ({
+    userId: createUniqueName(),
+    displayName: createUniqueName(),
+  }));
 }
 
 /** Writes a league with a round robin, and returns the fixture of `home` against `away`. */

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getFixtureKey, type League } from '../../../models/leagues';
+import { generateRoundRobinCallable, getFixtureKey, type League } from '../../../models/leagues';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useToast } from '../../hooks/common/useToast';
 import { useDisputedFixtures, useOwnLeagues } from '../../hooks/leagues/leagueQueries';
+import { BULK_WRITE_TIMEOUT_MS, useLeagueAction } from '../../hooks/leagues/useLeagueMutation';
 import { Banner } from '../common';
 import { ConfirmResultCards } from './ConfirmResultCards';
 import { RequestCards } from './RequestCards';
@@ -45,8 +47,33 @@ export function LeagueNotices({ league }: LeagueNoticesProps) {
       )}
       <ConfirmResultCards leagueId={league.id} />
       <RequestCards leagueId={league.id} />
+      {league.ownerId === userId && <IncompleteScheduleBanner league={league} />}
       {league.ownerId === userId && <DisputeBanners league={league} />}
     </>
+  );
+}
+
+function IncompleteScheduleBanner({ league }: LeagueNoticesProps) {
+  const { t } = useTranslation('leagues');
+  const { showMessage } = useToast();
+  const generation = useLeagueAction(
+    generateRoundRobinCallable,
+    () => showMessage(t('roundRobin.done')),
+    BULK_WRITE_TIMEOUT_MS,
+  );
+  const { id: leagueId, pendingRoundRobin: plan } = league;
+  if (!plan) return null;
+  if (generation.isPending) return <Banner icon="sync" title={t('roundRobin.resuming')} />;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('roundRobin.incomplete')}
+      action={{
+        label: t('roundRobin.resume'),
+        onPress: () => generation.mutate({ leagueId, options: plan.options }),
+      }}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import {
 import { useAccount } from '../account/useAccount';
 import { useConfirm } from '../common/useConfirm';
 import { usePassGate } from '../pass/usePassGate';
-import { useLeagueAction } from './useLeagueMutation';
+import { BULK_WRITE_TIMEOUT_MS, useLeagueAction } from './useLeagueMutation';
 
 /** The actions that end a user's stay on a league's screen. Each asks first. */
 export function useLeagueActions({ id: leagueId, name, season }: League) {
@@ -22,7 +22,11 @@ export function useLeagueActions({ id: leagueId, name, season }: League) {
   const seasonStart = useLeagueAction(startLeagueSeasonCallable, (params) =>
     navigation.dispatch(StackActions.replace('LeagueDetail', params)),
   );
-  const deletion = useLeagueAction(deleteLeagueCallable, () => navigation.goBack());
+  const deletion = useLeagueAction(
+    deleteLeagueCallable,
+    () => navigation.goBack(),
+    BULK_WRITE_TIMEOUT_MS,
+  );
   const removal = useLeagueAction(removeLeagueMemberCallable, () => navigation.goBack());
 
   async function startSeason() {

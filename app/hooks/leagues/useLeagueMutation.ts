@@ -3,12 +3,16 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import type { CallableDefinition } from '../../../models/callable';
+import { BULK_WRITE_TIMEOUT_SECONDS } from '../../../models/leagues';
 import { callFunction } from '../../api/callFunction';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../common/useToast';
 import { LEAGUES_QUERY_KEY } from './leagueQueries';
 
-interface MutationCallbacks<Input, Output> {
+export const BULK_WRITE_TIMEOUT_MS = BULK_WRITE_TIMEOUT_SECONDS * 1000;
+
+interface MutationOptions<Input, Output> {
+  timeoutMs?: number;
   onSuccess?(response: Output, input: Input): void;
   onError?(error: Error): void;
 }
@@ -16,7 +20,7 @@ interface MutationCallbacks<Input, Output> {
 /** Calls a league function and reloads league data. The caller shows `error` beside its form. */
 export function useLeagueMutation<Request extends z.ZodType, Response extends z.ZodType>(
   definition: CallableDefinition<Request, Response>,
-  { onSuccess, onError }: MutationCallbacks<z.input<Request>, z.output<Response>> = {},
+  { timeoutMs, onSuccess, onError }: MutationOptions<z.input<Request>, z.output<Response>> = {},
 ) {
   const { backend } = useServices();
   const navigation = useNavigation();
@@ -24,7 +28,8 @@ export function useLeagueMutation<Request extends z.ZodType, Response extends z.
   const reloadLeagues = () => queryClient.invalidateQueries({ queryKey: LEAGUES_QUERY_KEY });
 
   return useMutation({
-    mutationFn: (input: z.input<Request>) => callFunction(backend, definition, input),
+    mutationFn: (input: z.input<Request>) =>
+      callFunction(backend, definition, input, { timeoutMs }),
     onSuccess: (response, input) => {
       // A late response must not navigate once the user has moved to another screen.
       if (navigation.isFocused()) onSuccess?.(response, input);
@@ -43,7 +48,8 @@ export function useLeagueMutation<Request extends z.ZodType, Response extends z.
 export function useLeagueAction<Request extends z.ZodType, Response extends z.ZodType>(
   definition: CallableDefinition<Request, Response>,
   onSuccess?: (response: z.output<Response>, input: z.input<Request>) => void,
+  timeoutMs?: number,
 ) {
   const { showError } = useToast();
-  return useLeagueMutation(definition, { onSuccess, onError: showError });
+  return useLeagueMutation(definition, { timeoutMs, onSuccess, onError: showError });
 }

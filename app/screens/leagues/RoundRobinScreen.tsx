@@ -21,7 +21,7 @@ import { StepperRow } from '../../components/leagues/StepperRow';
 import { SubjectPlaceholder } from '../../components/leagues/SubjectContent';
 import { useToast } from '../../hooks/common/useToast';
 import { useLeague } from '../../hooks/leagues/leagueQueries';
-import { useLeagueMutation } from '../../hooks/leagues/useLeagueMutation';
+import { BULK_WRITE_TIMEOUT_MS, useLeagueMutation } from '../../hooks/leagues/useLeagueMutation';
 import { joinDetails, useLeagueText } from '../../hooks/leagues/useLeagueText';
 import type { ScreenProps } from '../../navigation/params';
 
@@ -53,6 +53,7 @@ function RoundRobinForm({ league }: { league: League }) {
   const { field: startDate } = useController({ control, name: 'startDate' });
   const { field: intervalDays } = useController({ control, name: 'intervalDays' });
   const generation = useLeagueMutation(generateRoundRobinCallable, {
+    timeoutMs: BULK_WRITE_TIMEOUT_MS,
     onSuccess: () => {
       navigation.goBack();
       showMessage(t('roundRobin.done'));

@@ -37,6 +37,7 @@ export const createLeague = createCallable(
         season: 1,
         nextSeasonId: null,
         roundCount: 0,
+        pendingRoundRobin: null,
         searchTerms: isLocal ? buildSearchTerms(`${setup.name} ${town}`) : {},
         createdAt: Date.now(),
       };

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import {
   findSide,
   isReported,
@@ -21,27 +23,40 @@ function canLink(fixture: Fixture, match: MatchDocument): boolean {
   return findSide(fixture, match.ownerId) !== null && match.format === fixture.format;
 }
 
-/**
- * Brings a fixture in line with the current state of a linked match, which may have been deleted.
- * It reads both again, so calls may repeat or arrive in any order.
- */
+interface LinkedMatchState {
+  matchId: string;
+  link: FixtureKey;
+  fixture: Fixture | null;
+  /** The match as `transaction` leaves it, or null once it is deleted. */
+  storedMatch: MatchDocument | null;
+}
+
+/** Reports or withdraws the fixture's result to agree with the match. It only writes. */
+export function updateLinkedFixture(
+  transaction: Transaction,
+  { matchId, link, fixture, storedMatch }: LinkedMatchState,
+): void {
+  const isLinked = storedMatch?.leagueFixture && isSameFixture(storedMatch.leagueFixture, link);
+  const match = isLinked ? storedMatch : null;
+  if (match && !(fixture && canLink(fixture, match))) return unlinkMatch(transaction, match);
+  if (!fixture) return;
+
+  const result = deriveMatchResult(fixture, match);
+  if (fixture.status === 'scheduled' && result)
+    return reportResult(transaction, fixture, result, matchId);
+  if (!isReported(fixture) || fixture.matchId !== matchId || hasSameScore(fixture.result, result))
+    return;
+  withdrawResult(transaction, fixture);
+  if (result) reportResult(transaction, fixture, result, matchId);
+}
+
+/** Reads the match and its fixture again, so calls may repeat or arrive in any order. */
 export async function handleLinkedMatchChange(matchId: string, link: FixtureKey): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const [fixture, storedMatch] = await Promise.all([
       readFixture(transaction, link),
       readMatch(matchId, transaction),
     ]);
-    const isLinked = storedMatch?.leagueFixture && isSameFixture(storedMatch.leagueFixture, link);
-    const match = isLinked ? storedMatch : null;
-    if (match && !(fixture && canLink(fixture, match))) return unlinkMatch(transaction, match);
-    if (!fixture) return;
-
-    const result = deriveMatchResult(fixture, match);
-    if (fixture.status === 'scheduled' && result)
-      return reportResult(transaction, fixture, result, matchId);
-    if (!isReported(fixture) || fixture.matchId !== matchId || hasSameScore(fixture.result, result))
-      return;
-    withdrawResult(transaction, fixture);
-    if (result) reportResult(transaction, fixture, result, matchId);
+    updateLinkedFixture(transaction, { matchId, link, fixture, storedMatch });
   });
 }

@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import {
   countResults,
   getFixtureKey,
+  isReported,
   WORLD_LEAGUE_ID,
   type Fixture,
   type League,
@@ -19,6 +20,7 @@ import {
   retainedRatings,
   writeFixture,
 } from './documents';
+import { deleteConfirmationRequest } from './reports';
 import { deleteRequest, leagueRequests, readRequests } from './requests';
 
 function anonymizeFixture(fixture: Fixture, userId: string, formerId: string): Fixture {
@@ -47,6 +49,7 @@ async function removeMemberDocuments(
 
   transaction.delete(getMemberReference(leagueId, userId));
   for (const fixture of fixtures) {
+    if (isReported(fixture)) deleteConfirmationRequest(transaction, fixture);
     if (fixture.status === 'confirmed')
       writeFixture(transaction, anonymizeFixture(fixture, userId, formerId));
     else transaction.delete(getFixtureReference(getFixtureKey(fixture)));
@@ -66,8 +69,13 @@ export async function retireLeagueMember(
   const members = await readMembers(transaction, league.id);
   const formerId = await removeMemberDocuments(transaction, league.id, member.userId);
 
+  const plan = league.pendingRoundRobin;
   transaction.update(leagues.doc(league.id), {
     memberIds: league.memberIds.filter((id) => id !== member.userId),
+    pendingRoundRobin: plan && {
+      ...plan,
+      teamIds: plan.teamIds.map((id) => (id === member.userId ? formerId : id)),
+    },
   });
   if (countResults(member.record) === 0) return;
 

@@ -28,6 +28,7 @@ export const startLeagueSeason = createCallable(
         season: league.season + 1,
         nextSeasonId: null,
         roundCount: 0,
+        pendingRoundRobin: null,
         searchTerms: league.town === null ? {} : buildSearchTerms(`${league.name} ${league.town}`),
         createdAt: Date.now(),
       };

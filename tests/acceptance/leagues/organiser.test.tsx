@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { writeLeague } from '../../../dev/seed/leagueWriter';
-import { getFixture, writeFixtureLeague } from '../../support/leagues';
+import { getFixture, WEEKLY_ROUND_ROBIN, writeFixtureLeague } from '../../support/leagues';
 import { pressButton } from '../../support/renderApp';
 import { createTestAccount, type TestAccount } from '../../support/users';
 import { answerDialog } from '../scoring/matchActions';
@@ -45,6 +45,22 @@ test('a double round robin fills the list of fixtures', async () => {
 
   expect(
     await screen.findByRole('button', { name: /^Old Town vs Riverside.*Round 2/ }),
+  ).toBeOnTheScreen();
+});
+
+test('Finish creates the fixtures of an interrupted round robin', async () => {
+  const teamIds = [organiser.userId, member.userId];
+  await writeLeague({
+    teams: [organiser, member],
+    pendingRoundRobin: { id: 'plan', teamIds, options: WEEKLY_ROUND_ROBIN },
+  });
+  await openCityLeague(organiser);
+  await pressButton('Fixtures', 'radio');
+
+  await pressButton('Finish');
+
+  expect(
+    await screen.findByRole('button', { name: /^Riverside vs Old Town.*Round 1/ }),
   ).toBeOnTheScreen();
 });
 

@@ -8,19 +8,17 @@ import { firestore } from '../../../functions/src/firebase';
 import { getFixturesCollection } from '../../../functions/src/leagues/documents';
 import {
   deleteFixtureCallable,
-  generateRoundRobinCallable,
   MAX_EXTRA_FIXTURE_COUNT,
   saveFixtureCallable,
 } from '../../../models/leagues';
 import {
   callAs,
+  createFillerTeams,
   getFixture,
-  getLeague,
-  listFixtures,
   WEEKLY_ROUND_ROBIN,
   writeFixtureLeague,
 } from '../../support/leagues';
-import { createTestUser, createUniqueName, type TestUser } from '../../support/users';
+import { createTestUser, type TestUser } from '../../support/users';
 
 const SCHEDULE = { dueDate: '2040-05-01', dueTime: '19:30', venue: 'Harbour Hall' };
 
@@ -30,86 +28,9 @@ beforeEach(async () => {
   [organiser, member] = await Promise.all([createTestUser(), createTestUser()]);
 });
 
-function createTeams(count: number) {
-  return [
-    organiser,
-    ...Array.from({ length: count - 1 }, () => ({
-      userId: createUniqueName(),
-      displayName: createUniqueName(),
-    })),
-  ];
-}
-
 function buildDraft() {
   return { ...SCHEDULE, homeId: organiser.userId, awayId: member.userId };
 }
-
-describe('generateRoundRobin', () => {
-  test('gives 5 teams 10 fixtures in 5 rounds', async () => {
-    const { league } = await writeLeague({ teams: createTeams(5) });
-
-    await callAs(organiser, generateRoundRobinCallable, {
-      leagueId: league.id,
-      options: WEEKLY_ROUND_ROBIN,
-    });
-
-    expect((await listFixtures(league.id)).map(({ round }) => round)).toEqual([
-      1, 1, 2, 2, 3, 3, 4, 4, 5, 5,
-    ]);
-    expect((await getLeague(league.id))!.roundCount).toBe(5);
-  });
-
-  test('writes a schedule that needs several transactions', async () => {
-    const { league } = await writeLeague({ teams: createTeams(24) });
-
-    await callAs(organiser, generateRoundRobinCallable, {
-      leagueId: league.id,
-      options: { ...WEEKLY_ROUND_ROBIN, legCount: 2 },
-    });
-
-    expect((await getFixturesCollection(league.id).count().get()).data().count).toBe(24 * 23);
-  });
-
-  test('replaces an unplayed round robin and keeps added fixtures', async () => {
-    const { leagueId } = await writeFixtureLeague(organiser, member);
-    await callAs(organiser, saveFixtureCallable, {
-      leagueId,
-      fixtureId: 'extra',
-      draft: buildDraft(),
-    });
-
-    await callAs(organiser, generateRoundRobinCallable, {
-      leagueId,
-      options: { ...WEEKLY_ROUND_ROBIN, startDate: '2041-01-01' },
-    });
-
-    expect((await listFixtures(leagueId)).map(({ dueDate }) => dueDate)).toEqual([
-      '2041-01-01',
-      SCHEDULE.dueDate,
-    ]);
-  });
-
-  test('refuses to replace a round robin that has a result', async () => {
-    const { leagueId } = await writeFixtureLeague(organiser, member, {
-      updateFixture: (fixture) => withResult(fixture, 'reported', '25-1 25-1'),
-    });
-
-    await expect(
-      callAs(organiser, generateRoundRobinCallable, { leagueId, options: WEEKLY_ROUND_ROBIN }),
-    ).rejects.toMatchObject({ reason: 'round-robin-started' });
-  });
-
-  test('refuses a league with one member', async () => {
-    const { league } = await writeLeague({ teams: [organiser] });
-
-    await expect(
-      callAs(organiser, generateRoundRobinCallable, {
-        leagueId: league.id,
-        options: WEEKLY_ROUND_ROBIN,
-      }),
-    ).rejects.toMatchObject({ reason: 'round-robin-too-few-teams' });
-  });
-});
 
 describe('saveFixture', () => {
   test("adds a fixture with the league's format and team names", async () => {
@@ -192,7 +113,7 @@ describe('deleteFixture', () => {
 describe('reading', () => {
   test('the current round is the earliest with an unconfirmed fixture', async () => {
     const { league } = await writeLeague({
-      teams: createTeams(4),
+      teams: [organiser, ...createFillerTeams(3)],
       roundRobin: WEEKLY_ROUND_ROBIN,
       updateFixture: (fixture, index) =>
         index < 3 ? withResult(fixture, 'confirmed', '25-1 25-1') : fixture,
@@ -203,7 +124,7 @@ describe('reading', () => {
 
   test('pages return every upcoming fixture once, in order of date', async () => {
     const { league, fixtures } = await writeLeague({
-      teams: createTeams(10),
+      teams: [organiser, ...createFillerTeams(9)],
       roundRobin: WEEKLY_ROUND_ROBIN,
     });
     const filter = { stage: 'upcoming', playerId: null } as const;

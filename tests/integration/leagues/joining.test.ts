@@ -14,6 +14,7 @@ import {
 import { writeBlock } from '../../support/community';
 import {
   callAs,
+  createFillerTeams,
   getFixture,
   getLeague,
   getMember,
@@ -33,13 +34,6 @@ beforeEach(async () => {
 
 function joinByCode(user: TestUser, { inviteCode }: League, teamName = user.displayName) {
   return callAs(user, joinLeagueCallable, { by: 'code', code: inviteCode, teamName });
-}
-
-function createTeams(count: number) {
-  return Array.from({ length: count }, () => ({
-    userId: createUniqueName(),
-    displayName: createUniqueName(),
-  }));
 }
 
 describe('by code', () => {
@@ -94,7 +88,7 @@ describe('by code', () => {
   });
 
   test('admits only one of two players who ask for the last place', async () => {
-    const { league } = await writeLeague({ teams: createTeams(MAX_MEMBER_COUNT - 1) });
+    const { league } = await writeLeague({ teams: createFillerTeams(MAX_MEMBER_COUNT - 1) });
 
     const outcomes = await Promise.allSettled([
       joinByCode(player, league),

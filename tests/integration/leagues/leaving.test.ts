@@ -9,6 +9,8 @@ import {
   getMember,
   listFixtures,
   listMembers,
+  listNotificationTypes,
+  reportSheet,
   writeFixtureLeague,
 } from '../../support/leagues';
 import { createTestUser, type TestUser } from '../../support/users';
@@ -80,6 +82,15 @@ describe.each([
       'scheduled',
     ]);
   });
+});
+
+test('leaving deletes the request to confirm an open result', async () => {
+  const { leagueId, key } = await writeFixtureLeague(winner, leaver);
+  await reportSheet(leaver, key);
+
+  await callAs(leaver, removeLeagueMemberCallable, { leagueId, memberId: leaver.userId });
+
+  expect(await listNotificationTypes(winner, leagueId)).toEqual([]);
 });
 
 test('a member who never played leaves no row', async () => {
