@@ -1,10 +1,15 @@
+// The emulator raises an event without a document when a missing one is deleted, as blockPlayer does.
+// Such an event is ignored, because a trigger that throws is retried.
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { commentSchema, followSchema } from '../../../models/community';
 import { handleCommentChange, handleFollowCreation, handleLikeChange } from './activityHandlers';
 
 export const onFollowCreated = onDocumentCreated(
   { document: 'follows/{followId}', retry: true },
-  ({ data }) => handleFollowCreation(followSchema.parse(data?.data())),
+  async ({ data }) => {
+    const follow = data?.data();
+    if (follow) await handleFollowCreation(followSchema.parse(follow));
+  },
 );
 
 export const onLikeWritten = onDocumentWritten(
@@ -14,5 +19,8 @@ export const onLikeWritten = onDocumentWritten(
 
 export const onCommentWritten = onDocumentWritten(
   { document: 'matches/{matchId}/comments/{commentId}', retry: true },
-  ({ data }) => handleCommentChange(commentSchema.parse(data?.after.data() ?? data?.before.data())),
+  async ({ data }) => {
+    const comment = data?.after.data() ?? data?.before.data();
+    if (comment) await handleCommentChange(commentSchema.parse(comment));
+  },
 );

@@ -7,6 +7,7 @@ import {
   handleFollowCreation,
   handleLikeChange,
 } from '../../../functions/src/community/activityHandlers';
+import { onCommentWritten, onFollowCreated } from '../../../functions/src/community/triggers';
 import { readMatch } from '../../../functions/src/matches/matchDocuments';
 import { deleteCommentCallable, type MatchComment } from '../../../models/community';
 import { deleteMatchCallable } from '../../../models/sync';
@@ -129,6 +130,13 @@ describe('a comment', () => {
 
     expect(await listComments()).toEqual([comment]);
   });
+});
+
+test.each([
+  ['onFollowCreated', onFollowCreated],
+  ['onCommentWritten', onCommentWritten],
+])('%s ignores an event without a document', async (_, trigger) => {
+  await expect(trigger.run({ data: undefined } as never)).resolves.toBeUndefined();
 });
 
 test('retried triggers change no count and repeat no notification', async () => {
