@@ -32,3 +32,4 @@ export type MatchNotes = z.infer<typeof matchNotesSchema>;
 export const matchNotesDocumentSchema = matchNotesSchema
   .partial()
   .extend({ updatedAt: z.number() });
+export type MatchNotesDocument = z.infer<typeof matchNotesDocumentSchema>;

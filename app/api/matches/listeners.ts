@@ -15,13 +15,14 @@ import {
   rallyDocumentSchema,
   tombstoneSchema,
   type MatchDocument,
+  type MatchNotesDocument,
   type Tombstone,
 } from '../../../models/matches';
 import { getErrorReason } from '../apiError';
 import type { Backend } from '../backend';
 
 export interface QueryUpdate<Data> {
-  /** The documents that were added or modified since the previous update. */
+  /** The documents that the server has added or modified since the previous update. */
   changes: { id: string; data: Data }[];
   /** The ids among the changes that do not fit the schema, such as those of a newer app version. */
   unreadableIds: string[];
@@ -47,9 +48,11 @@ function listenToQuery<Data>(
     { includeMetadataChanges: true },
     {
       next(snapshot) {
+        // A document with an unacknowledged write is reported once the server has answered. Until
+        // then it may lack the fields that the write leaves out, and carry a wrong `updatedAt`.
         const results = snapshot
-          .docChanges()
-          .filter((change) => change.type !== 'removed')
+          .docChanges({ includeMetadataChanges: true })
+          .filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
           .map((change) => ({ id: change.doc.id, data: schema.safeParse(change.doc.data()).data }));
         observer.onNext({
           changes: results.flatMap(({ id, data }) => (data ? [{ id, data }] : [])),
@@ -93,7 +96,7 @@ export function listenToNotes(
   { firestore }: Backend,
   userId: string,
   updatedAfter: number,
-  observer: Observer<QueryUpdate<z.infer<typeof matchNotesDocumentSchema>>>,
+  observer: Observer<QueryUpdate<MatchNotesDocument>>,
 ): Unsubscribe {
   const source = query(
     collection(firestore, 'profiles', userId, 'matchNotes'),

@@ -1,4 +1,4 @@
-import type { MatchDocument } from '../../../models/matches';
+import type { MatchDocument, MatchNotesDocument } from '../../../models/matches';
 import {
   createRecordFromDocument,
   receiveDocument,
@@ -69,6 +69,7 @@ export function startDownloader({
   function observeWithCursor<Data extends { updatedAt: number }>(
     name: keyof Cursors,
     storeUpdate: (update: QueryUpdate<Data>) => void,
+    isStored = () => true,
   ): Observer<QueryUpdate<Data>> {
     let maxUpdatedAt = 0;
     let hasSkippedDocuments = false;
@@ -83,34 +84,36 @@ export function startDownloader({
           (max, { data }) => Math.max(max, data.updatedAt),
           maxUpdatedAt,
         );
-        if (update.isCurrent && !hasSkippedDocuments) void advanceCursor(name, maxUpdatedAt);
+        if (update.isCurrent && !hasSkippedDocuments && isStored())
+          void advanceCursor(name, maxUpdatedAt);
       },
     };
   }
 
-  function startNotesListener() {
-    return listenToNotes(
-      backend,
-      userId,
-      getLowerBound('notes'),
-      observeWithCursor('notes', ({ changes }) => {
-        const records = changes.flatMap(({ id, data }) => {
-          const record = table.getMatch(id);
-          return record ? [receiveNotes(record, data)] : [];
-        });
-        table.applyChanges(new Map(records.map((record) => [record.id, record])));
-      }),
-    );
+  /** Notes are stored in their match's record, so they wait here until it exists. */
+  const pendingNotes = new Map<string, MatchNotesDocument>();
+
+  function storePendingNotes(): void {
+    const changes = new Map<string, StoredRecord>();
+    for (const [id, notes] of pendingNotes) {
+      const record = table.getMatch(id);
+      if (record) changes.set(id, receiveNotes(record, notes));
+      if (record || table.isDeleted(id)) pendingNotes.delete(id);
+    }
+    table.applyChanges(changes);
   }
 
-  let stopNotesListener: (() => void) | undefined;
+  function storeNotes({ changes }: QueryUpdate<MatchNotesDocument>): void {
+    for (const { id, data } of changes) pendingNotes.set(id, data);
+    storePendingNotes();
+  }
+
   function storeOwnMatches({ changes, isCurrent }: QueryUpdate<MatchDocument>): void {
     storeDocuments(
       table,
       changes.map(({ data }) => data),
     );
-    // Notes are stored in their match's record, so they are requested once the matches are here.
-    if (isCurrent) stopNotesListener ??= startNotesListener();
+    storePendingNotes();
     onCurrentChange(isCurrent);
   }
 
@@ -147,6 +150,12 @@ export function startDownloader({
       getLowerBound('matches'),
       observeWithCursor('matches', storeOwnMatches),
     ),
+    listenToNotes(
+      backend,
+      userId,
+      getLowerBound('notes'),
+      observeWithCursor('notes', storeNotes, () => pendingNotes.size === 0),
+    ),
     listenToJoinedMatches(backend, userId, { onNext: storeJoinedMatches, onError }),
     listenToTombstones(
       backend,
@@ -159,8 +168,5 @@ export function startDownloader({
     ),
   ];
 
-  return () => {
-    stopFunctions.forEach((stop) => stop());
-    stopNotesListener?.();
-  };
+  return () => stopFunctions.forEach((stop) => stop());
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getMatchReference, readMatch } from '../../../functions/src/matches/matchDocuments';
+import { doc, onSnapshot } from 'firebase/firestore';
+import type { Cursors } from '../../../app/stores/matches/accountStorage';
+import {
+  getMatchReference,
+  getNotesCollection,
+  readMatch,
+} from '../../../functions/src/matches/matchDocuments';
 import { buildMatchDocument } from '../../../models/matches/testing';
 import { closePhones, openOwnerPhone, openPhone, type Phone } from '../../support/matchPhone';
 import { createTestAccount } from '../../support/users';
@@ -22,10 +28,23 @@ async function openSecondPhone(): Promise<Phone> {
   return phone;
 }
 
-function waitForCursors(): Promise<void> {
-  return waitUntil(async () =>
-    expect(await owner.services.storage.getAllKeys()).toContain(`matches/${ownerId}/cursors`),
-  );
+function waitForCursor(name: keyof Cursors, minUpdatedAt = 0): Promise<void> {
+  return waitUntil(async () => {
+    const text = await owner.services.storage.getItem(`matches/${ownerId}/cursors`);
+    expect(JSON.parse(text ?? '{}').updatedAt[name]).toBeGreaterThan(minUpdatedAt);
+  });
+}
+
+/** Resolves once Firestore has reported the phone's unacknowledged write to its listeners. */
+function waitForLocalWrite({ services }: Phone, path: string): Promise<void> {
+  return new Promise((resolve) => {
+    const reference = doc(services.backend.firestore, path);
+    const unsubscribe = onSnapshot(reference, { source: 'cache' }, ({ metadata }) => {
+      if (!metadata.hasPendingWrites) return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }
 
 test("a new phone downloads the account's matches with their notes", async () => {
@@ -41,7 +60,7 @@ test("a new phone downloads the account's matches with their notes", async () =>
 });
 
 test('a restart downloads only the matches updated since the last run', async () => {
-  await waitForCursors();
+  await waitForCursor('matches');
   owner.setOnline(false);
   const [oldId, newId] = [randomUUID(), randomUUID()];
   await getMatchReference(oldId).set(
@@ -71,6 +90,39 @@ test('edits made offline survive a restart and reach the other phone', async () 
     opponent: 'Old Town',
     visibility: 'public',
   });
+});
+
+test('editing the notes of an old match offline keeps its goals', async () => {
+  const notes = getNotesCollection(ownerId);
+  const recentMatchId = owner.startMatch({ goals: 'Block the line' });
+  await notes.doc(matchId).set({ goals: 'Serve deep', updatedAt: Date.now() - HOUR_MS });
+  await owner.waitForMatch(matchId, ({ goals }) => goals !== '');
+  await owner.waitForSync(recentMatchId);
+  await waitForCursor('notes', Date.now() - HOUR_MS);
+  owner.getApp().stop();
+  // Unlike `restart`, a new client starts with an empty Firestore cache.
+  const phone = await openPhone({ userId: ownerId, storage: owner.services.storage });
+  await notes.doc(recentMatchId).update({ goals: 'Block the angle' });
+  await phone.waitForMatch(recentMatchId, ({ goals }) => goals === 'Block the angle');
+  phone.setOnline(false);
+
+  phone.getState().updateNotes(matchId, { notes: 'Good block' });
+
+  await waitForLocalWrite(phone, notes.doc(matchId).path);
+  expect(phone.getMatch(matchId)).toMatchObject({ notes: 'Good block', goals: 'Serve deep' });
+});
+
+test('notes that arrive before their match can be read are shown with it', async () => {
+  const newerId = randomUUID();
+  const match = buildMatchDocument({ id: newerId, ownerId });
+  await getMatchReference(newerId).set({ ...match, schemaVersion: 2 });
+  for (const id of [newerId, matchId])
+    await getNotesCollection(ownerId).doc(id).set({ notes: 'Good block', updatedAt: Date.now() });
+  await owner.waitForMatch(matchId, ({ notes }) => notes !== '');
+
+  await getMatchReference(newerId).set(match);
+
+  expect((await owner.waitForMatch(newerId)).notes).toBe('Good block');
 });
 
 test('edits of different fields on two phones both survive', async () => {
@@ -119,7 +171,7 @@ test('a phone that was offline learns of a deletion, and reports it', async () =
 test("an unreadable record is kept while the server's copy is downloaded again", async () => {
   const { storage } = owner.services;
   const key = `matches/${ownerId}/records/${matchId}`;
-  await waitForCursors();
+  await waitForCursor('matches');
   await getMatchReference(matchId).update({ updatedAt: Date.now() - HOUR_MS });
   await waitUntil(() =>
     expect(owner.getMatch(matchId)?.updatedAt).toBeLessThan(Date.now() - HOUR_MS),

@@ -1,4 +1,4 @@
-import { readMatch } from '../../../functions/src/matches/matchDocuments';
+import { getMatchReference, readMatch } from '../../../functions/src/matches/matchDocuments';
 import { deriveMatchState, getRemainingMs } from '../../../models/scoring';
 import {
   closePhones,
@@ -78,4 +78,17 @@ describe.each([5, -5])('with a clock %i minutes off', (minutes) => {
     await owner.waitForSync(matchId);
     expect(await readMatch(matchId)).toMatchObject({ opponent: 'Old Town' });
   });
+});
+
+test('an edit made with a clock an hour ahead does not hide later changes', async () => {
+  shiftClock(60 * MINUTE_MS);
+  owner.getState().updateDetails(matchId, { opponent: 'Old Town' });
+  await owner.waitForSync(matchId);
+  await owner.restart();
+
+  await getMatchReference(matchId).update({ venueText: 'Main Hall' });
+
+  expect((await owner.waitForMatch(matchId, ({ venueText }) => !!venueText)).venueText).toBe(
+    'Main Hall',
+  );
 });
