@@ -11,7 +11,8 @@ import {
 } from '../../../models/sync';
 import { createCallable, createRequestError } from '../callable';
 import { firestore } from '../firebase';
-import { handleLinkedMatchChange } from '../leagues/handleLinkedMatchChange';
+import { readFixture } from '../leagues/documents';
+import { updateLinkedFixture } from '../leagues/handleLinkedMatchChange';
 import { hasActivePass } from '../pass/hasActivePass';
 import { createResponse, rethrowRefusal } from './decisions';
 import {
@@ -21,16 +22,15 @@ import {
   readMatch,
 } from './matchDocuments';
 
-/** Returns the match that `request` asks to create, after counting it against the free limit. */
+/** Returns the match that `request` asks to create, if the free limit or a pass admits it. */
 async function admitNewMatch(
   transaction: Transaction,
   userId: string,
   { matchId, deviceId, setup }: SyncRequest,
 ): Promise<MatchDocument> {
-  const profileReference = getProfileReference(userId);
   const [tombstone, profile] = await transaction.getAll(
     getTombstoneReference(matchId),
-    profileReference,
+    getProfileReference(userId),
   );
   if (tombstone?.exists)
     throw createRequestError('not-found', 'match-deleted', `matchId=${matchId} has been deleted`);
@@ -49,7 +49,6 @@ async function admitNewMatch(
       `userId=${userId} has matchesStarted=${matchesStarted} and no active pass`,
     );
   }
-  transaction.update(profileReference, { matchesStarted: FieldValue.increment(1) });
   return createMatchDocument(matchId, { userId, deviceId }, setup, Date.now());
 }
 
@@ -65,37 +64,51 @@ function writeRallies(
   for (const seq of deletedSeqs) transaction.delete(rallies.doc(String(seq)));
 }
 
-/** For a match that exists, this reads one document and writes the match and its changed rallies. */
-export async function writeScore(transaction: Transaction, userId: string, request: SyncRequest) {
+/**
+ * For a match that exists, this reads one document and writes the match and its changed rallies.
+ * A linked fixture changes in the same transaction: once a snapshot has emptied the phone's outbox,
+ * no request would repeat a later step that failed.
+ */
+export async function writeScore(
+  transaction: Transaction,
+  userId: string,
+  request: SyncRequest,
+): Promise<SyncDecision> {
   const storedMatch = await readMatch(request.matchId, transaction);
   const match = storedMatch ?? (await admitNewMatch(transaction, userId, request));
   const decision = decideSync(match, userId, request);
   const { score } = decision;
+  if (storedMatch && score.version === match.version) return decision;
+
+  const affectsFixture = !storedMatch || match.status === 'finished' || score.status === 'finished';
+  const link = affectsFixture ? match.leagueFixture : null;
+  const fixture = link && (await readFixture(transaction, link));
+
   const changedFields = { ...score, firstServer: score.log.firstServer, updatedAt: Date.now() };
-  if (!storedMatch) transaction.create(getMatchReference(match.id), { ...match, ...changedFields });
-  else if (score.version !== match.version)
+  const updatedMatch = { ...match, ...changedFields };
+  if (storedMatch) {
     transaction.update(getMatchReference(match.id), changedFields);
+  } else {
+    transaction.create(getMatchReference(match.id), updatedMatch);
+    transaction.update(getProfileReference(userId), { matchesStarted: FieldValue.increment(1) });
+  }
   writeRallies(transaction, match, decision);
-  return { match, decision };
+  if (link)
+    updateLinkedFixture(transaction, {
+      matchId: match.id,
+      link,
+      fixture,
+      storedMatch: updatedMatch,
+    });
+  return decision;
 }
 
 export const syncMatch = createCallable(
   syncMatchCallable,
-  async (request, userId) => {
-    const { match, decision } = await firestore
+  (request, userId) =>
+    firestore
       .runTransaction((transaction) => writeScore(transaction, userId, request))
-      .catch(rethrowRefusal);
-
-    // A resent request repeats this step, which is idempotent, in case it failed the first time.
-    const affectsFixture =
-      request.setup !== undefined ||
-      match.status === 'finished' ||
-      decision.score.status === 'finished';
-    if (match.leagueFixture && match.origin === 'scored' && affectsFixture) {
-      await handleLinkedMatchChange(match.id, match.leagueFixture);
-    }
-    return createResponse(decision);
-  },
+      .then(createResponse, rethrowRefusal),
   // A cold start would use up most of the two seconds in which a point must reach a viewer.
   { minInstances: 1 },
 );
