@@ -1,10 +1,10 @@
 import { format, parse } from 'date-fns';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../config/theme';
 import { useServices } from '../../context/ServicesContext';
+import { useFormatters } from '../../hooks/common/useFormatters';
 import { Icon, IconButton, ListRow } from '../common';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -16,8 +16,6 @@ interface DateTimeRowProps {
   /** YYYY-MM-DD or HH:mm, by mode. */
   value: string;
   valueLabel: string;
-  /** Runs when the picker opens, so that an empty field can take the value that the picker shows. */
-  onOpen?(): void;
   onChange(value: string): void;
   removal?: { label: string; onPress(): void };
 }
@@ -32,18 +30,16 @@ export function DateTimeRow({
   title,
   value,
   valueLabel,
-  onOpen,
   onChange,
   removal,
 }: DateTimeRowProps) {
-  const { i18n } = useTranslation();
+  const { locale } = useFormatters();
   const colors = useColors();
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
   function togglePicker() {
     Keyboard.dismiss();
-    if (!isOpen) onOpen?.();
     setIsOpen(!isOpen);
   }
 
@@ -86,7 +82,7 @@ export function DateTimeRow({
             mode={mode}
             label={title}
             value={parse(value, PATTERNS[mode], new Date())}
-            locale={i18n.language}
+            locale={locale}
             accentColor={colors.accentText}
             onChange={(date) => onChange(format(date, PATTERNS[mode]))}
             onClose={() => setIsOpen(false)}

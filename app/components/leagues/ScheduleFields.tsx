@@ -38,7 +38,6 @@ export function ScheduleFields() {
           valueLabel={
             formatDueTime({ dueDate: date.value, dueTime: time.value }) ?? t('schedule.optional')
           }
-          onOpen={() => time.onChange(time.value ?? SUGGESTED_TIME)}
           onChange={time.onChange}
           removal={
             time.value
