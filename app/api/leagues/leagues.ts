@@ -15,12 +15,12 @@ function sortNewestFirst<Item extends { createdAt: number }>(items: Item[]): Ite
   return items.sort((first, second) => second.createdAt - first.createdAt);
 }
 
-export async function fetchOwnLeagues({ firestore }: Backend, userId: string): Promise<League[]> {
-  const ownLeagues = query(
-    collection(firestore, 'leagues'),
-    where('memberIds', 'array-contains', userId),
-  );
-  return sortNewestFirst(await fetchDocuments(ownLeagues, leagueSchema));
+export function queryOwnLeagues({ firestore }: Backend, userId: string) {
+  return query(collection(firestore, 'leagues'), where('memberIds', 'array-contains', userId));
+}
+
+export async function fetchOwnLeagues(backend: Backend, userId: string): Promise<League[]> {
+  return sortNewestFirst(await fetchDocuments(queryOwnLeagues(backend, userId), leagueSchema));
 }
 
 export function fetchLeague({ firestore }: Backend, leagueId: string): Promise<League | null> {

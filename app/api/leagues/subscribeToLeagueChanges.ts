@@ -2,7 +2,7 @@ import { onSnapshot, type Query } from 'firebase/firestore';
 
 import type { Backend } from '../backend';
 import { queryOpenFixtures } from './fixtures';
-import { queryRequests } from './leagues';
+import { queryOwnLeagues, queryRequests } from './leagues';
 
 function subscribeToChanges(source: Query, onChange: () => void): () => void {
   let isInitialSnapshot = true;
@@ -17,14 +17,14 @@ function subscribeToChanges(source: Query, onChange: () => void): () => void {
   );
 }
 
-/** Calls `onChange` when one of the user's open fixtures or requests changes. */
+/** Calls `onChange` when one of the user's leagues, open fixtures or requests changes. */
 export function subscribeToLeagueChanges(
   backend: Backend,
   userId: string,
   onChange: () => void,
 ): () => void {
-  const unsubscribes = [queryOpenFixtures(backend, userId), queryRequests(backend, userId)].map(
-    (source) => subscribeToChanges(source, onChange),
+  const unsubscribes = [queryOwnLeagues, queryOpenFixtures, queryRequests].map((buildQuery) =>
+    subscribeToChanges(buildQuery(backend, userId), onChange),
   );
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }

@@ -17,7 +17,7 @@ interface ConfirmResultCardsProps {
 /** One card for each result that awaits the user's answer. */
 export function ConfirmResultCards({ leagueId }: ConfirmResultCardsProps) {
   const { userId } = useAccount();
-  const { data: fixtures = [] } = useOpenFixtures();
+  const fixtures = useOpenFixtures();
   return fixtures
     .filter(isReported)
     .filter(

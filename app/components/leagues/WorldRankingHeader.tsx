@@ -25,7 +25,7 @@ import { TeamNameSheet } from './TeamNameSheet';
 export function WorldRankingHeader() {
   const { t } = useTranslation('leagues');
   const { userId } = useAccount();
-  const { data: openFixtures = [] } = useOpenFixtures();
+  const openFixtures = useOpenFixtures();
   const fixtures = openFixtures.filter(
     (fixture) => fixture.leagueId === WORLD_LEAGUE_ID && !awaitsAnswerFrom(fixture, userId),
   );

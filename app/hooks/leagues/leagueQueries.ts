@@ -1,6 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { rankStandings, type FixtureKey } from '../../../models/leagues';
+import {
+  getFixtureKey,
+  isSameFixture,
+  rankStandings,
+  type Fixture,
+  type FixtureKey,
+} from '../../../models/leagues';
 import type { Backend } from '../../api/backend';
 import {
   fetchCurrentRound,
@@ -21,6 +27,7 @@ import { fetchRankedMember, fetchRankingPage } from '../../api/leagues/worldRank
 import { useServices } from '../../context/ServicesContext';
 import { useAccount } from '../account/useAccount';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useCachedFixtures } from './useCachedFixtures';
 
 export type { FixtureFilter };
 
@@ -73,14 +80,27 @@ export function useLeagueRequests() {
   return useLeagueQuery(['requests'], fetchRequests);
 }
 
+/** Until the server answers, `data` is the cached fixture, if there is one. */
 export function useFixture(key: FixtureKey) {
-  return useLeagueQuery(['fixture', key.leagueId, key.fixtureId], (backend) =>
+  const cached = useCachedFixtures().find((fixture) => isSameFixture(getFixtureKey(fixture), key));
+  const {
+    data = cached,
+    error,
+    refetch,
+  } = useLeagueQuery(['fixture', key.leagueId, key.fixtureId], (backend) =>
     fetchFixture(backend, key),
   );
+  return { data, error, refetch };
 }
 
-export function useOpenFixtures() {
+export function useOpenFixturesQuery() {
   return useLeagueQuery(['openFixtures'], fetchOpenFixtures);
+}
+
+/** Returns the cached fixtures until the server answers. */
+export function useOpenFixtures(): Fixture[] {
+  const cachedFixtures = useCachedFixtures();
+  return useOpenFixturesQuery().data ?? cachedFixtures;
 }
 
 export function useDisputedFixtures(leagueId: string) {

@@ -31,11 +31,11 @@ export interface PlayableFixture {
 /** Returns the user's fixtures that have no result yet, earliest first. */
 export function usePlayableFixtures(): PlayableFixture[] {
   const { userId } = useAccount();
-  const { data: fixtures } = useOpenFixtures();
+  const fixtures = useOpenFixtures();
 
   return useMemo(
     () =>
-      (fixtures ?? []).flatMap((fixture) => {
+      fixtures.flatMap((fixture) => {
         const side = findSide(fixture, userId);
         if (!side || fixture.status !== 'scheduled') return [];
         const setup = {
