@@ -9,6 +9,7 @@ import { SAMPLE_ACCOUNTS } from '../seed/sampleAccounts';
 import { test } from './fixtures';
 
 const LONG_NAME = 'Volleyballgemeinschaft Oberschleißheim 2';
+const SCORES = ['25-20 20-25 25-20 20-25 15-12', '21-25 19-25 23-25', '25-17 25-22 22-25 25-19'];
 
 function getField(page: Page, label: string) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
@@ -69,6 +70,12 @@ test('world ranking', async ({ openPhone, capture, t }) => {
   await getControl(page, t('leagues:challenge.action')).click();
   await expect(getControl(page, t('leagues:challenge.submit'))).toBeVisible();
   await capture(page, 'leagues-challenge');
+  await getControl(page, t('common:close')).click();
+  await getControl(page, t('leagues:challenge.find')).click();
+  await capture(page, 'leagues-find-opponent');
+  await getField(page, t('community:search.label')).fill('north');
+  await expect(getText(page, '@north_stars')).toBeVisible();
+  await capture(page, 'leagues-find-opponent-results');
 });
 
 test('newcomer', async ({ openPhone, capture, t, expectedConsoleMessages }) => {
@@ -121,6 +128,11 @@ test('long names and results', async ({ openPhone, capture, t }) => {
   await writeFixtureLeague(user, opponent, {
     name: 'Bezirksoberliga Oberbayern Nord Herren 2',
     format: 'bo5',
+    pendingRoundRobin: {
+      id: 'plan',
+      teamIds: [user.userId, opponent.userId],
+      options: WEEKLY_ROUND_ROBIN,
+    },
     updateFixture: (fixture) => ({
       ...fixture,
       isDisputed: true,
@@ -147,6 +159,9 @@ test('long names and results', async ({ openPhone, capture, t }) => {
   await getControl(page, t('leagues:open')).click();
   await expect(getControl(page, t('leagues:fixture.reschedule'))).toBeVisible();
   await capture(page, 'leagues-fixture');
+  await getControl(page, t('leagues:fixture.reschedule')).click();
+  await capture(page, 'leagues-reschedule');
+  await getControl(page, t('common:close')).click();
   await getControl(page, t('leagues:report.title')).click();
   const fields = page.getByRole('textbox').filter({ visible: true });
   for (const [index, points] of ['25', '21', '25', '24'].entries())
@@ -172,7 +187,8 @@ test('large table', async ({ openPhone, capture, t }) => {
     format: 'bo5',
     teams: [user, ...others],
     roundRobin: { ...WEEKLY_ROUND_ROBIN, legCount: 2 },
-    updateFixture: (fixture) => withResult(fixture, 'confirmed', '25-20 20-25 25-20 20-25 15-12'),
+    updateFixture: (fixture, index) =>
+      withResult(fixture, 'confirmed', SCORES[index % SCORES.length]),
   });
   await deleteLeaguesData(others[1].userId);
   const page = await openPhone(user.userId);

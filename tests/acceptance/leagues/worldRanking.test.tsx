@@ -4,7 +4,7 @@ import { writeWorldMembers } from '../../../dev/seed/leagueWriter';
 import { deleteLeaguesData } from '../../../functions/src/leagues/userData';
 import { pressButton } from '../../support/renderApp';
 import { createTestAccount, type TestAccount } from '../../support/users';
-import { openLeaguesTab } from './leagueActions';
+import { fillField, openLeaguesTab } from './leagueActions';
 
 let player: TestAccount, opponent: TestAccount;
 
@@ -42,4 +42,31 @@ test('a challenge waits for an answer', async () => {
   expect(
     await screen.findByRole('button', { name: `Cancel request: ${opponent.displayName}` }),
   ).toBeOnTheScreen();
+});
+
+async function findOpponentByUsername(): Promise<void> {
+  await openLeaguesTab(player);
+  await pressButton(/^World ranking · Rank/);
+  await pressButton('Find an opponent');
+  await fillField('Search by username', opponent.username);
+  await pressButton(new RegExp(`@${opponent.username}`));
+}
+
+test('a ranked player found by username can be challenged', async () => {
+  await writeWorldMembers([
+    { ...player, rating: 1000 },
+    { ...opponent, rating: 1000 },
+  ]);
+
+  await findOpponentByUsername();
+
+  expect(await screen.findByText('Win +16 · loss −16')).toBeOnTheScreen();
+});
+
+test('a player outside the ranking cannot be challenged', async () => {
+  await writeWorldMembers([{ ...player, rating: 1000 }]);
+
+  await findOpponentByUsername();
+
+  expect(await screen.findByText('Not in the ranking')).toBeOnTheScreen();
 });
