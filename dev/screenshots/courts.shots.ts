@@ -27,7 +27,7 @@ test('courts without map keys', async ({ openPhone, capture, t }) => {
     window.standIns.maps.MapView = null;
   });
   await getControl(page, t('home:courts')).click();
-  await getControl(page, /^Old Town Gym/).click();
+  await getText(page, 'Old Town Gym').click();
   await capture(page, 'courts-no-map');
 
   await getControl(page, t('courts:add.title')).click();
