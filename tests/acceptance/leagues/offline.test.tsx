@@ -5,7 +5,7 @@ import { startFaultProxy, type FaultProxy } from '../../support/faultProxy';
 import { getFixture, writeFixtureLeague } from '../../support/leagues';
 import { createTestServices, pressButton, renderApp, restartApp } from '../../support/renderApp';
 import { createTestAccount } from '../../support/users';
-import { playSets } from '../scoring/matchActions';
+import { playSets, scoreTo } from '../scoring/matchActions';
 
 let proxy: FaultProxy;
 
@@ -16,15 +16,16 @@ afterEach(() => proxy.close());
 
 /** Opens the app of a player who has seen their next fixture on Home. */
 async function openAppWithFixture() {
+  // playSets finds the scoreboard's panels by the default team names.
   const [opponent, player] = await Promise.all([
-    createTestAccount({ displayName: 'Riverside' }),
-    createTestAccount(),
+    createTestAccount({ displayName: 'Away' }),
+    createTestAccount({ displayName: 'Home' }),
   ]);
   const { key } = await writeFixtureLeague(opponent, player);
   const backend = createTestBackend({ ports: proxy.ports });
   await signInAsUser(backend, player.userId);
   const app = renderApp(createTestServices({ backend }));
-  await screen.findByRole('button', { name: /^Next: Riverside/ });
+  await screen.findByRole('button', { name: /^Next: Away/ });
 
   function setOnline(isOnline: boolean): void {
     proxy.setBlocked({ functions: !isOnline, firestore: !isOnline });
@@ -38,10 +39,11 @@ test('a fixture scored after an offline start is reported once the phone is onli
   setOnline(false);
   restartApp(app);
 
-  await pressButton(/^Next: Riverside/);
+  await pressButton(/^Next: Away/);
   await pressButton('Score this match');
   await pressButton('Start match');
-  await playSets([25, 0], [25, 0]);
+  await playSets([25, 0]);
+  scoreTo(25, 0);
   setOnline(true);
 
   await waitFor(async () =>
