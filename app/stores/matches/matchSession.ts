@@ -104,6 +104,10 @@ export function createMatchSession(
     return openedTable;
   }
 
+  function clearReadFailure(): void {
+    if (store.getState().storageFailure === 'read') store.setState({ storageFailure: null });
+  }
+
   function publishTable(openedTable: RecordTable): void {
     const { scorer, storage: accountStorage } = openedTable;
     const isGuest = scorer.userId === GUEST_USER_ID;
@@ -111,14 +115,14 @@ export function createMatchSession(
     for (const record of openedTable.list()) {
       if (record.kind === 'match') matches.set(record.id, createMatchView(record, scorer));
     }
-    store.setState(({ storageFailure }) => ({
+    clearReadFailure();
+    store.setState({
       userId: isGuest ? null : scorer.userId,
       isLoaded: true,
       isDownloaded: isGuest || accountStorage.getCursors().matches > 0,
       matches,
       unreadableCount: accountStorage.unreadableCount,
-      storageFailure: storageFailure === 'read' ? null : storageFailure,
-    }));
+    });
   }
 
   /** A guest's table stays open while the account loads, so that a live match is not interrupted. */
@@ -144,7 +148,10 @@ export function createMatchSession(
     const requested = { userId: userId ?? GUEST_USER_ID };
     target = requested;
     clearTimeout(loadRetryTimer);
-    if (table?.scorer.userId === requested.userId) return connect();
+    if (table?.scorer.userId === requested.userId) {
+      clearReadFailure();
+      return connect();
+    }
     if (table && table.scorer.userId !== GUEST_USER_ID) {
       closeTable();
       store.setState(EMPTY_ACCOUNT_DATA);

@@ -25,6 +25,7 @@ export function createMatchStore(services: MatchServices, { account, deviceData 
     });
 
     function retryMatchesOverLimit(): void {
+      if (!canStartMatch(account.getState(), Date.now())) return;
       for (const { id, sync } of get().matches.values()) {
         if (sync.status === 'refused' && sync.reason === 'free-limit')
           recordActions.retryUpload(id);
@@ -35,8 +36,7 @@ export function createMatchStore(services: MatchServices, { account, deviceData 
       if (current.status === 'loading') return;
       if (previous.status === 'loading' || current.userId !== previous.userId)
         session.openAccount(current.userId);
-      else if (current.entitlement !== previous.entitlement && canStartMatch(current, Date.now()))
-        retryMatchesOverLimit();
+      else if (current.entitlement !== previous.entitlement) retryMatchesOverLimit();
     }
 
     return {
@@ -52,9 +52,14 @@ export function createMatchStore(services: MatchServices, { account, deviceData 
         const { status, userId } = account.getState();
         if (status !== 'loading') session.openAccount(userId);
         session.queue.startWriting();
-        const unsubscribe = account.subscribe(handleAccountChange);
+        const unsubscribeFromAccount = account.subscribe(handleAccountChange);
+        // The account may have got its pass on another phone, before its matches were loaded here.
+        const unsubscribeFromLoad = store.subscribe((current, previous) => {
+          if (current.userId !== previous.userId) retryMatchesOverLimit();
+        });
         return () => {
-          unsubscribe();
+          unsubscribeFromAccount();
+          unsubscribeFromLoad();
           session.suspend();
         };
       },

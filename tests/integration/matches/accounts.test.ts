@@ -1,3 +1,4 @@
+import { signInAsUser } from '../../../dev/emulatorBackend';
 import { firestore } from '../../../functions/src/firebase';
 import { readMatch } from '../../../functions/src/matches/matchDocuments';
 import {
@@ -52,6 +53,19 @@ describe('a guest', () => {
     expect([...controlStates]).toEqual([true]);
   });
 
+  test('is not warned of a failed read after leaving the account that caused it', async () => {
+    const [phone, { userId }] = await Promise.all([openPhone(), createTestAccount()]);
+    jest
+      .spyOn(phone.services.storage, 'getAllKeys')
+      .mockRejectedValue(new Error('database is locked'));
+    await signInAsUser(phone.services.backend, userId);
+    await waitUntil(() => expect(phone.getState().storageFailure).toBe('read'));
+
+    await phone.signOut();
+
+    await waitUntil(() => expect(phone.getState().storageFailure).toBeNull());
+  });
+
   test('no longer sees a match that an account has adopted', async () => {
     const [phone, { userId }] = await Promise.all([openPhone(), createTestAccount()]);
     phone.startMatch();
@@ -64,6 +78,12 @@ describe('a guest', () => {
 });
 
 describe('a match over the free limit', () => {
+  function grantPass(userId: string) {
+    return firestore
+      .doc(`entitlements/${userId}`)
+      .set({ product: 'lifetime', expiresAt: null, sourceTransactionId: 'test' });
+  }
+
   async function openRefusedMatch() {
     const { userId } = await createTestAccount({ matchesStarted: 2 });
     const phone = await openPhone({ userId });
@@ -89,13 +109,43 @@ describe('a match over the free limit', () => {
   test('is uploaded once the account has a pass', async () => {
     const { phone, userId, matchId } = await openRefusedMatch();
 
-    await firestore
-      .doc(`entitlements/${userId}`)
-      .set({ product: 'lifetime', expiresAt: null, sourceTransactionId: 'test' });
+    await grantPass(userId);
 
     await phone.waitForSync(matchId);
     expect(await readServerWinners(matchId)).toBe('AB');
   });
+
+  test('is uploaded on signing in with a pass that was bought on another phone', async () => {
+    const { phone, userId, matchId } = await openRefusedMatch();
+    await phone.signOut();
+    await grantPass(userId);
+
+    await phone.signIn(userId);
+
+    await phone.waitForSync(matchId);
+    expect(await readServerWinners(matchId)).toBe('AB');
+  });
+});
+
+test('a response that arrives after an account switch changes nothing for the next account', async () => {
+  const { owner: phone, matchId } = await openOwnerPhone();
+  const { userId: nextUserId } = await createTestAccount();
+  const accountSwitch = new Promise<void>((resolve) => {
+    phone.proxy.interceptNext('syncMatch', async (forward) => {
+      const response = await forward();
+      await phone.signOut();
+      await phone.signIn(nextUserId);
+      resolve();
+      return response;
+    });
+  });
+  phone.scoreRallies(matchId, 'A');
+  await accountSwitch;
+
+  const nextMatchId = phone.startMatch();
+
+  await phone.waitForSync(nextMatchId);
+  expect([...phone.getState().matches.keys()]).toEqual([nextMatchId]);
 });
 
 describe('an account with a match that is not uploaded', () => {
