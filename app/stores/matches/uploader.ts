@@ -52,6 +52,9 @@ export function createUploader({ backend, device, table, onStalledChange }: Uplo
       const response = await device.measureClock(() =>
         requestSync(backend, scorer.userId, request),
       );
+      // A database restored from a backup would answer every immediate resend in the same way.
+      if (response.version < request.baseVersion)
+        throw new Error(`version=${response.version} is below baseVersion=${request.baseVersion}`);
       table.update(request.matchId, (record) => receiveScore(record, response, scorer));
     } catch (error) {
       const reason = getErrorReason(error);

@@ -1,4 +1,4 @@
-import { readMatch } from '../../../functions/src/matches/matchDocuments';
+import { getMatchReference, readMatch } from '../../../functions/src/matches/matchDocuments';
 import { createMatchInputs } from '../../../models/scoring/testing';
 import {
   closePhones,
@@ -190,6 +190,17 @@ test('uploads a match that was started and finished offline in one request', asy
   });
   expect(await readRallies(offlineMatchId)).toHaveLength(121);
   expect(owner.proxy.getRequests('syncMatch')[requestCount]?.commands).toHaveLength(122);
+});
+
+test('backs off and keeps its rallies when the server has returned to an older version', async () => {
+  owner.scoreRallies(matchId, 'AB');
+  await owner.waitForSync(matchId);
+  await getMatchReference(matchId).update({ version: 0, lastCommandIds: {} });
+
+  owner.scoreRallies(matchId, 'A');
+
+  await waitUntil(() => expect(owner.getState().isOffline).toBe(true));
+  expect(owner.getMatch(matchId)?.log.rallyWinners).toBe('ABA');
 });
 
 test('keeps a deleted match deleted when its first request arrives late', async () => {
