@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
-import { terminate } from 'firebase/firestore';
 import type { DevAppProps } from './DevApp';
 import { createEmulatorBackend, signInAsUser } from './emulatorBackend';
 import { createStandInServices } from './services';
@@ -25,7 +24,6 @@ export function createDevServices(): DevAppProps {
   // End-to-end tests and screenshots control the stand-ins through these globals.
   Object.assign(window, {
     standIns,
-    closeBackend: () => terminate(backend.firestore),
     signInAsUser: (userId: string) => signInAsUser(backend, userId),
   });
 
