@@ -166,9 +166,11 @@ describe('an account with a match that is not uploaded', () => {
   test('hides it from the next account, which does not upload it', async () => {
     const { phone, matchId } = await openUnsentMatch();
     await phone.signOut();
-    phone.setOnline(true);
+    // Functions stay blocked until the first account's own request in flight has failed.
+    phone.proxy.setBlocked({ firestore: false });
 
     await phone.signIn((await createTestAccount()).userId);
+    phone.setOnline(true);
     const nextMatchId = phone.startMatch();
     await phone.waitForSync(nextMatchId);
 
