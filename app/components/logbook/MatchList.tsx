@@ -10,6 +10,9 @@ import { PullToRefresh } from '../common';
 import { MonthHeading } from './MonthHeading';
 import { SwipeableMatchRow } from './SwipeableMatchRow';
 
+// Half of FlashList's default. A filter change re-renders every row within twice this distance.
+const DRAW_DISTANCE = 125;
+
 export type MatchListRef = FlashListRef<LogbookItem<MatchView>>;
 
 interface MatchListProps {
@@ -45,6 +48,7 @@ export function MatchList({
       testID="match-list"
       data={items}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       ListHeaderComponent={header}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +11,10 @@ interface MonthHeadingProps {
   matchCount: number;
 }
 
-export function MonthHeading({ monthStart, matchCount }: MonthHeadingProps) {
+export const MonthHeading = memo(function MonthHeading({
+  monthStart,
+  matchCount,
+}: MonthHeadingProps) {
   const { t } = useTranslation('stats');
   const { formatDate } = useFormatters();
   return (
@@ -23,7 +27,7 @@ export function MonthHeading({ monthStart, matchCount }: MonthHeadingProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

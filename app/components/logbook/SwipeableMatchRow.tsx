@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { createContext, memo, use, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -10,47 +10,43 @@ import { MatchRow } from '../home/MatchRow';
 
 const ACTION_WIDTH = 104;
 
-interface SwipeableMatchRowProps {
-  match: MatchView;
+// Swipeable recreates its worklets on each render. The match bypasses it through a context, so
+// that recycling a row re-renders only the row's content.
+const RowMatchContext = createContext<MatchView | null>(null);
+
+interface RemovalProps {
   removeLabel: string;
   onRemove(match: MatchView): void;
 }
 
+interface SwipeableMatchRowProps extends RemovalProps {
+  match: MatchView;
+}
+
 /** Opens the match's detail. Offers `onRemove` by a swipe, a long press and a screen reader action. */
-export const SwipeableMatchRow = memo(function SwipeableMatchRow({
-  match,
-  removeLabel,
-  onRemove,
-}: SwipeableMatchRowProps) {
-  const navigation = useNavigation();
+export function SwipeableMatchRow({ match, ...removalProps }: SwipeableMatchRowProps) {
+  return (
+    <RowMatchContext value={match}>
+      <SwipeContainer {...removalProps} />
+    </RowMatchContext>
+  );
+}
+
+const SwipeContainer = memo(function SwipeContainer(removalProps: RemovalProps) {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
   // Stable, because Swipeable rebuilds its gestures whenever a callback changes.
   const markOpen = useCallback(() => setIsOpen(true), []);
   const markClosed = useCallback(() => setIsOpen(false), []);
-
-  // The list recycles rows, and another match must not inherit the open action.
-  useEffect(() => {
-    const swipeable = swipeableRef.current;
-    return isOpen ? () => swipeable?.close() : undefined;
-  }, [isOpen, match.id]);
-
-  function removeMatch() {
-    markClosed();
-    onRemove(match);
-  }
+  const closeRow = useCallback(() => {
+    swipeableRef.current?.close();
+    setIsOpen(false);
+  }, []);
 
   const renderAction = () => (
     <View style={[styles.actionArea, { backgroundColor: colors.danger }]}>
-      {isOpen && (
-        <Touchable aria-label={removeLabel} onPress={removeMatch} style={styles.action}>
-          <Icon name="trash-outline" size={20} color="background" />
-          <Text variant="secondaryStrong" color="background" numberOfLines={1} adjustsFontSizeToFit>
-            {removeLabel}
-          </Text>
-        </Touchable>
-      )}
+      {isOpen && <RemoveAction {...removalProps} onClose={closeRow} />}
     </View>
   );
 
@@ -63,18 +59,56 @@ export const SwipeableMatchRow = memo(function SwipeableMatchRow({
       onSwipeableClose={markClosed}
     >
       <View style={[styles.row, { backgroundColor: colors.background }]}>
-        <MatchRow
-          match={match}
-          onPress={() => !isOpen && navigation.navigate('MatchDetail', { matchId: match.id })}
-          onLongPress={isOpen ? undefined : removeMatch}
-          accessibilityActions={[{ name: 'remove', label: removeLabel }]}
-          onAccessibilityAction={removeMatch}
-        />
+        <RowContent {...removalProps} isOpen={isOpen} />
         <Divider />
       </View>
     </Swipeable>
   );
 });
+
+function useRowMatch(): MatchView {
+  const match = use(RowMatchContext);
+  if (!match) throw new Error('useRowMatch: RowMatchContext has no provider');
+  return match;
+}
+
+function RowContent({ removeLabel, onRemove, isOpen }: RemovalProps & { isOpen: boolean }) {
+  const navigation = useNavigation();
+  const match = useRowMatch();
+  return (
+    <MatchRow
+      match={match}
+      onPress={() => !isOpen && navigation.navigate('MatchDetail', { matchId: match.id })}
+      onLongPress={isOpen ? undefined : () => onRemove(match)}
+      accessibilityActions={[{ name: 'remove', label: removeLabel }]}
+      onAccessibilityAction={() => onRemove(match)}
+    />
+  );
+}
+
+function RemoveAction({ removeLabel, onRemove, onClose }: RemovalProps & { onClose(): void }) {
+  const match = useRowMatch();
+  const [swipedMatchId] = useState(match.id);
+
+  // The list recycles rows, and another match must not inherit the open action.
+  useEffect(() => {
+    if (match.id !== swipedMatchId) onClose();
+  }, [match.id, onClose, swipedMatchId]);
+
+  function removeMatch() {
+    onClose();
+    onRemove(match);
+  }
+
+  return (
+    <Touchable aria-label={removeLabel} onPress={removeMatch} style={styles.action}>
+      <Icon name="trash-outline" size={20} color="background" />
+      <Text variant="secondaryStrong" color="background" numberOfLines={1} adjustsFontSizeToFit>
+        {removeLabel}
+      </Text>
+    </Touchable>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: sizes.pageMargin },

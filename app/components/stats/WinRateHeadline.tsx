@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -8,6 +9,8 @@ import { FormBadges } from './FormBadges';
 
 const BALL_SHARE_OF_WINDOW = 0.36;
 const MAX_BALL_SIZE = 156;
+
+const MemoizedBall = memo(Ball);
 
 interface WinRateHeadlineProps {
   overview: StatsOverview;
@@ -22,7 +25,7 @@ export function WinRateHeadline({ overview }: WinRateHeadlineProps) {
   return (
     <View style={styles.row}>
       <View accessible role="img" aria-label={`${t('metric.winRate')}, ${formatRate(winRate)}`}>
-        <Ball size={ballSize} seamWidth={1.6} seamOpacity={0.14} />
+        <MemoizedBall size={ballSize} seamWidth={1.6} seamOpacity={0.14} />
         <View style={[StyleSheet.absoluteFill, styles.ballText]}>
           <Text variant="number" size={ballSize * 0.36} color="onAccent" allowFontScaling={false}>
             {formatRate(winRate)}
