@@ -55,6 +55,7 @@ export function createMediaStandIns({
         await mediaStore.upload(photo, ownerId);
       },
     },
+    clearImageCache: () => undefined,
     async encodePhoto(uri) {
       const image = SAMPLE_JPEGS[SAMPLE_PHOTO_URIS.indexOf(uri)];
       if (!image) throw new Error('encodePhoto: uri is not one of SAMPLE_PHOTO_URIS');

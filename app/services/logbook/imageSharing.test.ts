@@ -23,14 +23,16 @@ beforeEach(() => jest.clearAllMocks());
 test('shares a file from the cache directory, which Android’s FileProvider serves', async () => {
   await imageSharing.shareImage(writeDocument('photo.jpg'), 'image/jpeg');
 
-  expect(share.open.mock.calls).toMatchObject([[{ url: `${Paths.cache.uri}Rallyline.jpg` }]]);
+  expect(share.open.mock.calls).toMatchObject([
+    [{ url: `${Paths.cache.uri}sharedImages/Rallyline.jpg` }],
+  ]);
 });
 
 test('posts a story from the cache directory', async () => {
   await imageSharing.postStory(writeDocument('story.png'));
 
   expect(share.shareSingle.mock.calls).toMatchObject([
-    [{ backgroundImage: `${Paths.cache.uri}Rallyline.png` }],
+    [{ backgroundImage: `${Paths.cache.uri}sharedImages/Rallyline.png` }],
   ]);
 });
 

@@ -1,8 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import type { RefObject } from 'react';
 import { Linking, PixelRatio, Platform, type View } from 'react-native';
 import Share, { Social } from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
+
+import { getSharingDirectory } from './imageCache';
 
 export interface PixelSize {
   width: number;
@@ -33,7 +35,9 @@ async function isInstagramInstalled(): Promise<boolean> {
 async function createShareableUri(uri: string): Promise<string> {
   if (!uri.startsWith('file://')) return uri;
   const source = new File(uri);
-  const copy = new File(Paths.cache, `Rallyline${source.extension}`);
+  const directory = getSharingDirectory();
+  directory.create({ idempotent: true });
+  const copy = new File(directory, `Rallyline${source.extension}`);
   await source.copy(copy, { overwrite: true });
   return copy.uri;
 }

@@ -1,5 +1,6 @@
 import type { CoreServices } from '../core';
 import { encodePhoto } from './encodePhoto';
+import { clearImageCache } from './imageCache';
 import { createImageSharing, type ImageSharing } from './imageSharing';
 import { createMediaStore, type EncodedPhoto, type MediaStore } from './mediaStore';
 import { type PhotoCamera, photoCamera } from './photoCamera';
@@ -13,6 +14,8 @@ export interface LogbookServices {
   imageSharing: ImageSharing;
   /** Resizes the image at `uri` and removes its metadata. */
   encodePhoto(uri: string): Promise<EncodedPhoto>;
+  /** Deletes the originals that the camera and the picker wrote, and the copies made for sharing. */
+  clearImageCache(): void;
 }
 
 export function createLogbookServices({ backend, environment }: CoreServices): LogbookServices {
@@ -22,5 +25,6 @@ export function createLogbookServices({ backend, environment }: CoreServices): L
     photoLibrary,
     imageSharing: createImageSharing(environment.facebookAppId),
     encodePhoto,
+    clearImageCache,
   };
 }

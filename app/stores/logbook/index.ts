@@ -32,7 +32,7 @@ function followMatches(photos: PhotoStore, { account, matches }: SourceStores): 
 }
 
 export function createLogbookStores(
-  services: PhotoServices & Pick<Services, 'network'>,
+  services: PhotoServices & Pick<Services, 'clearImageCache' | 'network'>,
   stores: SourceStores,
 ) {
   const photos = createPhotoStore(services);
@@ -47,7 +47,10 @@ export function createLogbookStores(
         .length,
     prepareSignOut: (userId) =>
       dropRecords(({ ownerId, status }) => ownerId === userId && status === 'uploaded'),
-    clear: (userId) => dropRecords(({ ownerId }) => ownerId === userId),
+    async clear(userId) {
+      await dropRecords(({ ownerId }) => ownerId === userId);
+      services.clearImageCache();
+    },
     exportData: (userId) => exportPhotos(services, photos.getState().records, userId),
   });
 

@@ -106,3 +106,12 @@ test('deleting the account clears every photo from the phone', async () => {
 
   expect(phone.services.photoFileContents.size).toBe(0);
 });
+
+test('clears the image cache when the account is deleted', async () => {
+  const { phone, userId } = await openPhoneWithMatch();
+  const clearImageCache = jest.spyOn(phone.services, 'clearImageCache');
+
+  await phone.getApp().deviceData.clear(userId);
+
+  expect(clearImageCache).toHaveBeenCalledTimes(1);
+});
