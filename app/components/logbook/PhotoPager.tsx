@@ -23,6 +23,8 @@ interface PhotoPagerProps {
 export function PhotoPager({ photos, index, width, height, onIndexChange }: PhotoPagerProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [zoomedId, setZoomedId] = useState<string | null>(null);
+  // Previous and Next also work while zoomed, and the page that they leave zooms out.
+  if (zoomedId !== null && zoomedId !== photos[index]?.id) setZoomedId(null);
   const scrollToIndex = () => scrollRef.current?.scrollTo({ x: index * width, animated: false });
   useEffect(scrollToIndex, [index, width]);
 
@@ -37,7 +39,7 @@ export function PhotoPager({ photos, index, width, height, onIndexChange }: Phot
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
-      scrollEnabled={zoomedId !== photos[index]?.id}
+      scrollEnabled={zoomedId === null}
       scrollEventThrottle={16}
       onScroll={selectSettledPage}
       onContentSizeChange={scrollToIndex}

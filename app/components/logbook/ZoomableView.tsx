@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -32,6 +32,10 @@ export function ZoomableView({
   // The pan position on each axis, from -1 to 1, so that zooming out recentres the content.
   const panX = useSharedValue(0);
   const panY = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isZoomed) scale.set(withTiming(1));
+  }, [isZoomed, scale]);
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))

@@ -41,7 +41,7 @@ function ShareCardEditor({ match, initialFormat }: ShareCardEditorProps) {
   const description = useScoreDescription(match);
   const [format, setFormat] = useState(initialFormat);
   const [background, setBackground] = useState('dark');
-  const [displayedBackground, setDisplayedBackground] = useState<string | null>(null);
+  const [isPhotoDisplayed, setIsPhotoDisplayed] = useState(false);
   const { photos } = useMatchPhotos(match.id);
   // Another player's photos are theirs to publish.
   const ownPhotos = match.role === 'owner' ? photos : [];
@@ -55,8 +55,13 @@ function ShareCardEditor({ match, initialFormat }: ShareCardEditorProps) {
     height: layout.height * PIXELS_PER_POINT,
   };
   const { canPostStory, shareCard, isSharing, error } = useShareCard(cardRef, pixelSize);
-  const isDisabled = isSharing || (hasPhoto && displayedBackground !== background);
+  const isDisabled = isSharing || (hasPhoto && !isPhotoDisplayed);
   const offersInstagram = format === 'story' && canPostStory;
+
+  function changeBackground(nextBackground: string) {
+    if (nextBackground !== background) setIsPhotoDisplayed(false);
+    setBackground(nextBackground);
+  }
 
   const footer = (
     <>
@@ -105,10 +110,10 @@ function ShareCardEditor({ match, initialFormat }: ShareCardEditorProps) {
           format={format}
           isLight={background === 'light'}
           photoUri={photoUrl.data}
-          onPhotoDisplay={() => setDisplayedBackground(background)}
+          onPhotoDisplay={() => setIsPhotoDisplayed(true)}
         />
       </ShareCardPreview>
-      <BackgroundPicker photos={ownPhotos} value={background} onChange={setBackground} />
+      <BackgroundPicker photos={ownPhotos} value={background} onChange={changeBackground} />
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
+import { writeSamplePhotos } from '../../../dev/seed/logbook';
 import { pressButton } from '../../support/renderApp';
-import { openOwnMatchDetail } from './logbookActions';
+import { openAppWithMatches, openMatchDetail, openOwnMatchDetail } from './logbookActions';
 
 test('previews the result before anything is shared', async () => {
   const { services } = await openOwnMatchDetail();
@@ -53,6 +55,23 @@ test('offers the story to the share sheet alone where Instagram is missing', asy
 
   await waitFor(() => expect(services.imageSharingCalls.sharedUris).toHaveLength(1));
   expect(screen.queryByRole('button', { name: 'Instagram' })).toBeNull();
+});
+
+test('disables sharing until a reselected photo is displayed again', async () => {
+  const { userId, matchIds } = await openAppWithMatches([{}]);
+  await act(() => writeSamplePhotos(matchIds[0], userId, 1));
+  await openMatchDetail();
+  await pressButton('Share card');
+  await pressButton('Photo 1 of 1', 'radio');
+  const preview = screen.getByRole('img', { name: /^Preview/ });
+  const { props } = await waitFor(() => preview.findByType(Image));
+  act(() => props.onDisplay());
+  expect(screen.getByRole('button', { name: 'Share image' })).toBeEnabled();
+  await pressButton('Dark', 'radio');
+
+  await pressButton('Photo 1 of 1', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Share image' })).toBeDisabled();
 });
 
 test('reports a failed capture', async () => {
