@@ -34,3 +34,12 @@ test('maps a touch outside the plot to the nearest end', () => {
 
   expect([findNearestIndex(-10), findNearestIndex(400)]).toEqual([0, 2]);
 });
+
+test.each([
+  [256, 3],
+  [326, 4],
+])('gives a chart of width %i %i date labels', (width, expectedCount) => {
+  const { labels } = computeTrendLayout(Array(12).fill(50), width, 140);
+
+  expect(labels).toHaveLength(expectedCount);
+});

@@ -4,6 +4,8 @@ import { area, line } from 'd3-shape';
 const PADDING = { top: 10, right: 8, bottom: 24, left: 40 };
 const TICK_STEPS = [5, 10, 25, 50];
 const MAX_TICK_INTERVAL_COUNT = 4;
+/** Keeps date labels such as "Sept 2026" apart. */
+const MIN_WIDTH_PER_LABEL = 80;
 const MAX_DATE_LABEL_COUNT = 4;
 
 /** Returns evenly spaced whole percentages from 0 to 100 that enclose `percentages`. */
@@ -21,10 +23,11 @@ export function getPercentTicks(percentages: number[]): number[] {
 }
 
 /** Returns up to MAX_DATE_LABEL_COUNT evenly spread indexes, the first and the last among them. */
-function getLabelIndexes(pointCount: number): number[] {
+function getLabelIndexes(pointCount: number, width: number): number[] {
+  const fitsAllLabels = pointCount > 6 && width >= MAX_DATE_LABEL_COUNT * MIN_WIDTH_PER_LABEL;
   const labelCount = Math.min(
     pointCount,
-    pointCount > 6 ? MAX_DATE_LABEL_COUNT : MAX_DATE_LABEL_COUNT - 1,
+    fitsAllLabels ? MAX_DATE_LABEL_COUNT : MAX_DATE_LABEL_COUNT - 1,
   );
   return Array.from({ length: labelCount }, (_, index) =>
     Math.round((index * (pointCount - 1)) / (labelCount - 1)),
@@ -53,7 +56,10 @@ export function computeTrendLayout(percentages: number[], width: number, height:
     linePath: line()(positions) ?? '',
     areaPath: area().y0(plot.bottom)(positions) ?? '',
     ticks: ticks.map((percentage) => ({ percentage, y: scaleY(percentage) })),
-    labels: getLabelIndexes(percentages.length).map((index) => ({ index, x: scaleX(index) })),
+    labels: getLabelIndexes(percentages.length, width).map((index) => ({
+      index,
+      x: scaleX(index),
+    })),
     findNearestIndex: (x: number) => Math.round(scaleX.invert(x)),
   };
 }
