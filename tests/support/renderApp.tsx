@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent, within } from '@testing-library/react-native';
 import type { Backend } from '../../app/api/backend';
 import type { DeviceStorage } from '../../app/services/core';
 import { DevApp } from '../../dev/DevApp';
@@ -41,4 +41,13 @@ export async function pressButton(name: string | RegExp, role = 'button'): Promi
 
 export async function openTab(name: string): Promise<void> {
   await userEvent.press(await screen.findByTestId(`tab-${name}`));
+}
+
+export async function openAsGuest(app = renderApp()) {
+  await pressButton('Score without an account');
+  return app;
+}
+
+export async function answerDialog(name: string): Promise<void> {
+  await userEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
 }

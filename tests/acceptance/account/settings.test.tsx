@@ -9,14 +9,8 @@ import { createFakeCredential } from '../../../dev/services/fakeCredential';
 import { firestore } from '../../../functions/src/firebase';
 import { deleteAccountCallable } from '../../../models/account';
 import { createTestBackend } from '../../support/backend';
-import { pressButton, restartApp } from '../../support/renderApp';
-import {
-  answerDialog,
-  openAsGuest,
-  scoreTo,
-  startGuestMatch,
-  startMatch,
-} from '../scoring/matchActions';
+import { answerDialog, openAsGuest, pressButton, restartApp } from '../../support/renderApp';
+import { scoreTo, startGuestMatch, startMatch } from '../scoring/matchActions';
 import { enterText, openAsUser, openUserSettings } from './accountActions';
 
 const findWelcome = () => screen.findByRole('button', { name: 'Score without an account' });

@@ -3,10 +3,16 @@ import { createFakeCredential } from '../../../dev/services/fakeCredential';
 import { getUsernameRef } from '../../../functions/src/account/usernames';
 import { firestore } from '../../../functions/src/firebase';
 import { buildAppSchemeLink } from '../../../models/sharing/links';
-import { createTestServices, pressButton, renderApp, restartApp } from '../../support/renderApp';
+import {
+  createTestServices,
+  openAsGuest,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
 import { getWrongCode, readSignInCode } from '../../support/signInMail';
 import { createTestAccount, createUniqueEmail, createUniqueName } from '../../support/users';
-import { openAsGuest, scoreTo, startGuestMatch } from '../scoring/matchActions';
+import { scoreTo, startGuestMatch } from '../scoring/matchActions';
 import { claimUsername, enterText, findHome, requestCode, signInByEmail } from './accountActions';
 
 async function openUsernameScreen() {

@@ -2,9 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getCommentCollection, reports } from '../../../functions/src/community/collections';
 import { getMatchReference } from '../../../functions/src/matches/matchDocuments';
 import { writeComment, writeFollow, writeSharedMatch } from '../../support/community';
-import { openTab, pressButton } from '../../support/renderApp';
+import { answerDialog, openTab, pressButton } from '../../support/renderApp';
 import { createTestAccount, createTestUser, type TestUser } from '../../support/users';
-import { answerDialog } from '../scoring/matchActions';
 import { findButton, openApp, POST_LABEL, waitForNoText } from './communityActions';
 
 let owner: TestUser;

@@ -6,9 +6,8 @@ import { createMatchScore } from '../../../models/matches';
 import { createLogAtScore } from '../../../models/scoring/testing';
 import { deleteMatchCallable } from '../../../models/sync';
 import { writeFollow, writeSharedMatch } from '../../support/community';
-import { openTab, pressButton, renderApp } from '../../support/renderApp';
+import { answerDialog, openTab, pressButton, renderApp } from '../../support/renderApp';
 import { createTestUser, type TestUser } from '../../support/users';
-import { answerDialog } from '../scoring/matchActions';
 import { findButton, openApp, POST_LABEL } from './communityActions';
 
 let user: TestUser;

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { isFollowing, writeBlock, writeFollow, writeSharedMatch } from '../../support/community';
-import { pressButton } from '../../support/renderApp';
+import { answerDialog, pressButton } from '../../support/renderApp';
 import {
   createTestAccount,
   createTestUser,
   type TestAccount,
   type TestUser,
 } from '../../support/users';
-import { answerDialog } from '../scoring/matchActions';
 import { findButton, openApp, POST_LABEL } from './communityActions';
 
 let user: TestUser;

@@ -5,10 +5,16 @@ import { fetchNearbyCourts } from '../../../app/api/courts/courts';
 import type { StandInServices } from '../../../dev/services';
 import { deleteWrittenCourts, moveNorth, writeCourt } from '../../integration/courts/testCourts';
 import { deleteCourtsData } from '../../../functions/src/courts/userData';
-import { createTestServices, pressButton, renderApp, restartApp } from '../../support/renderApp';
+import {
+  answerDialog,
+  createTestServices,
+  openAsGuest,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
 import { createTestUser } from '../../support/users';
 import { enterText } from '../account/accountActions';
-import { answerDialog, openAsGuest } from '../scoring/matchActions';
 
 // The iOS and Android projects run at the same time against one database.
 const TOWN =

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as formatters from '../../../app/hooks/common/useFormatters';
-import { createTestServices, pressButton, renderApp } from '../../support/renderApp';
-import { openAsGuest, scoreTo, startGuestMatch } from '../scoring/matchActions';
+import { createTestServices, openAsGuest, pressButton, renderApp } from '../../support/renderApp';
+import { scoreTo, startGuestMatch } from '../scoring/matchActions';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../support/renderApp';
-import {
-  answerDialog,
-  getScore,
-  playSets,
-  scoreRallies,
-  startGuestMatch,
-} from '../scoring/matchActions';
+import { answerDialog, pressButton } from '../../support/renderApp';
+import { getScore, playSets, scoreRallies, startGuestMatch } from '../scoring/matchActions';
 
 /** Home wins 25–0 on serve, then receives first and wins 25–1. */
 async function finishMatch() {

@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { writeLeague } from '../../../dev/seed/leagueWriter';
 import { formatInviteCode, sendLeagueRequestCallable } from '../../../models/leagues';
 import { callAs, writeFixtureLeague } from '../../support/leagues';
-import { openTab, pressButton } from '../../support/renderApp';
+import { answerDialog, openAsGuest, openTab, pressButton } from '../../support/renderApp';
 import { createTestUser, createUniqueName, type TestUser } from '../../support/users';
-import { answerDialog, openAsGuest } from '../scoring/matchActions';
 import { chooseMenuAction, fillField, openCityLeague, openLeaguesTab } from './leagueActions';
 
 let organiser: TestUser, player: TestUser;

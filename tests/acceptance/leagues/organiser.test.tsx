@@ -1,9 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { writeLeague } from '../../../dev/seed/leagueWriter';
 import { getFixture, WEEKLY_ROUND_ROBIN, writeFixtureLeague } from '../../support/leagues';
-import { pressButton } from '../../support/renderApp';
+import { answerDialog, pressButton } from '../../support/renderApp';
 import { createTestAccount, type TestAccount } from '../../support/users';
-import { answerDialog } from '../scoring/matchActions';
 import { chooseMenuAction, fillField, openCityLeague, openLeaguesTab } from './leagueActions';
 
 let organiser: TestAccount, member: TestAccount;

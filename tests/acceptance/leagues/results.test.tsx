@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { withResult } from '../../../dev/seed/leagueWriter';
 import { parseSets } from '../../../models/leagues/testing';
 import { getFixture, reportSheet, scoreMatch, writeFixtureLeague } from '../../support/leagues';
-import { openTab, pressButton } from '../../support/renderApp';
+import { answerDialog, openTab, pressButton } from '../../support/renderApp';
 import { createTestUser, type TestUser } from '../../support/users';
-import { answerDialog } from '../scoring/matchActions';
 import { fillField, openApp, openCityLeague } from './leagueActions';
 
 let riverside: TestUser, harbour: TestUser;

@@ -5,10 +5,9 @@ import { listPostsCallable } from '../../../models/community';
 import { LOST_LOG } from '../../../models/stats/testing';
 import { writeFollow } from '../../support/community';
 import { countMatchDocuments } from '../../support/logbook';
-import { openTab, pressButton } from '../../support/renderApp';
+import { answerDialog, openTab, pressButton } from '../../support/renderApp';
 import { createTestUser } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
-import { answerDialog } from '../scoring/matchActions';
 import {
   openAppWithMatches,
   openMatchDetail,

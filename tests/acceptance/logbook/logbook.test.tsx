@@ -3,10 +3,9 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { readMatch } from '../../../functions/src/matches/matchDocuments';
 import { LOST_LOG, UNFINISHED_LOG } from '../../../models/stats/testing';
 import { getTimeDaysAgo, writeMatch } from '../../support/logbook';
-import { openTab, pressButton, restartApp } from '../../support/renderApp';
+import { answerDialog, openTab, pressButton, restartApp } from '../../support/renderApp';
 import { createTestAccount } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
-import { answerDialog } from '../scoring/matchActions';
 import { findRow, openAppWithMatches, waitForRows } from './logbookActions';
 
 async function openLogbook() {

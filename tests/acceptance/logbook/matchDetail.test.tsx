@@ -2,14 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { readMatch } from '../../../functions/src/matches/matchDocuments';
 import { MAX_NOTE_LENGTH } from '../../../models/matches';
-import { pressButton, restartApp } from '../../support/renderApp';
+import { answerDialog, pressButton, restartApp } from '../../support/renderApp';
 import { waitUntil } from '../../support/waitUntil';
-import {
-  answerDialog,
-  chooseMenuItem,
-  scoreRallies,
-  startGuestMatch,
-} from '../scoring/matchActions';
+import { chooseMenuItem, scoreRallies, startGuestMatch } from '../scoring/matchActions';
 import { openMatchDetail, openOwnMatchDetail } from './logbookActions';
 
 async function typeInto(label: string, text: string): Promise<void> {

@@ -2,8 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { writeSamplePhotos } from '../../../dev/seed/logbook';
 import { SAMPLE_PHOTO_URIS } from '../../../dev/services/logbookMedia';
-import { pressButton } from '../../support/renderApp';
-import { answerDialog } from '../scoring/matchActions';
+import { answerDialog, pressButton } from '../../support/renderApp';
 import { openAppWithMatches, openMatchDetail, openOwnMatchDetail } from './logbookActions';
 
 async function addFromLibrary(): Promise<void> {

@@ -18,13 +18,18 @@ import {
   openParticipantPhone,
   readServerWinners,
 } from '../../support/matchPhone';
-import { createTestServices, pressButton, renderApp, restartApp } from '../../support/renderApp';
-import { createTestAccount } from '../../support/users';
 import {
   answerDialog,
+  createTestServices,
+  openAsGuest,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
+import { createTestAccount } from '../../support/users';
+import {
   chooseMenuItem,
   getScore,
-  openAsGuest,
   scoreRallies,
   startGuestMatch,
   startMatch,

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import type { StandInServices } from '../../../dev/services';
-import { pressButton, renderApp, restartApp } from '../../support/renderApp';
-import { flushPromises, openAsGuest, scoreRallies, startGuestMatch } from '../scoring/matchActions';
+import { openAsGuest, pressButton, renderApp, restartApp } from '../../support/renderApp';
+import { flushPromises, scoreRallies, startGuestMatch } from '../scoring/matchActions';
 
 const getLiveScore = ({ liveStatus }: StandInServices) => liveStatus.store.getState().score;
 

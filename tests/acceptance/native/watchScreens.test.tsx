@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { WatchStatus } from '../../../app/services/native/types';
-import { createTestServices, pressButton, renderApp } from '../../support/renderApp';
-import { getScore, openAsGuest, scoreRallies, startGuestMatch } from '../scoring/matchActions';
+import { createTestServices, openAsGuest, pressButton, renderApp } from '../../support/renderApp';
+import { getScore, scoreRallies, startGuestMatch } from '../scoring/matchActions';
 
 async function handMatchToWatch() {
   const { simulatedWatch: watch } = (await startGuestMatch()).services;

@@ -2,14 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StandInServices } from '../../../dev/services';
 import { buildNotification, type NotificationInput } from '../../../models/notifications';
 import { readNotifications, writeNotification, writeSharedMatch } from '../../support/community';
-import { createTestServices, pressButton, renderApp } from '../../support/renderApp';
+import { answerDialog, createTestServices, pressButton, renderApp } from '../../support/renderApp';
 import {
   createTestAccount,
   createTestUser,
   type TestAccount,
   type TestUser,
 } from '../../support/users';
-import { answerDialog } from '../scoring/matchActions';
 import { findButton } from '../community/communityActions';
 
 let user: TestUser;

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../support/renderApp';
+import { answerDialog, pressButton } from '../../support/renderApp';
 import {
-  answerDialog,
   chooseMenuItem,
   enterLineups,
   getLeftTeamName,

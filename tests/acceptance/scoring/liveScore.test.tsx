@@ -1,14 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton, restartApp } from '../../support/renderApp';
+import { answerDialog, openAsGuest, pressButton, restartApp } from '../../support/renderApp';
 import {
-  answerDialog,
   chooseMenuItem,
   flushPromises,
   freezeClock,
   getLeftTeamName,
   getPanel,
   getScore,
-  openAsGuest,
   playSets,
   scoreRallies,
   scoreTo,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import type { MatchFormat, Team } from '../../../models/scoring';
 import { createSetWinners, type SetPoints } from '../../../models/scoring/testing';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { openAsGuest, pressButton } from '../../support/renderApp';
 
 /** The names that the teams get when none is typed. */
 const TEAM_NAMES = { A: 'Home', B: 'Away' };
@@ -21,11 +21,6 @@ export async function startMatch({ format = 'bo3', lineups }: MatchOptions = {})
   }
   await pressButton('Start match');
   await screen.findAllByLabelText(/^Point for/);
-}
-
-export async function openAsGuest(app = renderApp()) {
-  await pressButton('Score without an account');
-  return app;
 }
 
 export async function startGuestMatch(options?: MatchOptions) {
@@ -106,10 +101,6 @@ export function getLeftTeamName(): string {
 export async function chooseMenuItem(name: string | RegExp): Promise<void> {
   await pressButton('More options');
   await pressButton(name);
-}
-
-export async function answerDialog(name: string): Promise<void> {
-  await userEvent.press(within(await screen.findByTestId('dialog')).getByRole('button', { name }));
 }
 
 /** Stops `Date.now` until the test ends, and returns a function that moves it forward. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { pressButton } from '../../support/renderApp';
-import { answerDialog, enterLineups, getScore, openAsGuest } from './matchActions';
+import { answerDialog, openAsGuest, pressButton } from '../../support/renderApp';
+import { enterLineups, getScore } from './matchActions';
 
 async function openNewMatch(): Promise<void> {
   await openAsGuest();

@@ -5,6 +5,7 @@ import { FINISHED_LOG, writeMatch } from '../../integration/sharing/sharedMatch'
 import { createLogAtScore } from '../../../models/scoring/testing';
 import {
   createTestServices,
+  openAsGuest,
   openTab,
   pressButton,
   renderApp,
@@ -18,7 +19,6 @@ import {
   requestCode,
   signInByEmail,
 } from '../account/accountActions';
-import { openAsGuest } from '../scoring/matchActions';
 import { buildTestLink, createInviteUrl, findJoinedBoard, tapLink } from './sharingActions';
 
 const SIGN_IN_HINT = 'Sign in and your invite will open.';

@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { StandInServices } from '../../../dev/services';
 import { FINISHED_LOG } from '../../integration/sharing/sharedMatch';
-import { pressButton } from '../../support/renderApp';
+import { answerDialog, openAsGuest, pressButton } from '../../support/renderApp';
 import { enterText, openAsUser } from '../account/accountActions';
-import { answerDialog, openAsGuest } from '../scoring/matchActions';
 import { buildTestLink, createInviteUrl, findJoinedBoard } from './sharingActions';
 
 const FOREIGN_CODE_MESSAGE = 'That isn’t a Rallyline invite. Try another code.';

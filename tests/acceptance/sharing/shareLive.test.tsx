@@ -4,10 +4,10 @@ import { DEV_ENVIRONMENT } from '../../../dev/config';
 import type { StandInServices } from '../../../dev/services';
 import { joinMatchCallable } from '../../../models/sharing/invites';
 import { parseLink } from '../../../models/sharing/links';
-import { pressButton } from '../../support/renderApp';
+import { answerDialog, pressButton } from '../../support/renderApp';
 import { createTestUser } from '../../support/users';
 import { openAsUser } from '../account/accountActions';
-import { answerDialog, startGuestMatch, startMatch } from '../scoring/matchActions';
+import { startGuestMatch, startMatch } from '../scoring/matchActions';
 
 async function openShareLive(): Promise<StandInServices> {
   const { services } = await openAsUser();
