@@ -14,6 +14,15 @@ service cloud.firestore {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
+    // The schemas trim Unicode spaces too, which trim() here does not.
+    function isBlank(value) {
+      return value.matches('[\\s\\v\\p{Z}\\x{FEFF}]*');
+    }
+
+    function isName(value) {
+      return isText(value, 1, 40) && !isBlank(value);
+    }
+
     function changesOnly(keys) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
     }
@@ -56,8 +65,7 @@ service cloud.firestore {
       allow list: if isSignedIn() && request.query.limit <= 50;
       allow update: if isUser(userId)
         && changesOnly(['displayName'])
-        && isText(request.resource.data.displayName, 1, 40)
-        && request.resource.data.displayName.trim().size() > 0;
+        && isName(request.resource.data.displayName);
     }
 
     match /entitlements/{userId} {
@@ -125,7 +133,7 @@ service cloud.firestore {
           && commentId.matches('[a-zA-Z0-9][a-zA-Z0-9_-]{0,127}')
           && comment.matchId == matchId
           && isText(comment.body, 1, 500)
-          && comment.body.trim().size() > 0
+          && !isBlank(comment.body)
           && isCurrentTime(comment.createdAt);
       }
 
@@ -136,8 +144,7 @@ service cloud.firestore {
     }
 
     function hasCourtFields(court) {
-      return isText(court.name, 1, 40)
-        && court.name.trim().size() > 0
+      return isName(court.name)
         && court.surface in ['indoor', 'beach', 'grass', 'other']
         && court.lat is number && court.lat >= -90 && court.lat <= 90
         && court.lon is number && court.lon >= -180 && court.lon <= 180;
@@ -241,14 +248,10 @@ service cloud.firestore {
       return updatedAt is int && math.abs(updatedAt - request.time.toMillis()) < 2 * 60 * 1000;
     }
 
-    function isMatchName(value) {
-      return isText(value, 1, 40) && value.trim().size() > 0;
-    }
-
     function hasValidMatchDetails(matchData) {
-      return isMatchName(matchData.teamAName)
-        && isMatchName(matchData.teamBName)
-        && isMatchName(matchData.opponent)
+      return isName(matchData.teamAName)
+        && isName(matchData.teamBName)
+        && isName(matchData.opponent)
         && (matchData.venueText == null || isText(matchData.venueText, 1, 40))
         && (matchData.venueCourtId == null
           || (matchData.venueCourtId is string && matchData.venueCourtId.matches('[A-Za-z0-9-][A-Za-z0-9_-]{0,127}')))

@@ -121,6 +121,7 @@ describe('a public match', () => {
 
     test.each([
       ['a blank name', { opponent: ' ' }],
+      ['a name of Unicode spaces', { opponent: '\u00a0\ufeff\u2003' }],
       ['a name of 41 characters', { teamAName: 'x'.repeat(41) }],
       ['a removed name', { teamBName: deleteField() }],
       ['a venue that is a number', { venueText: 7 }],
