@@ -23,7 +23,10 @@ function createPhoneProject(platform) {
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],
     setupFiles: ['<rootDir>/dev/emulatorEnvironment.ts', 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/phoneSetup.tsx'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/jest/phoneSetup.tsx',
+      '<rootDir>/tests/support/jest/backendSetup.ts',
+    ],
     testMatch: ['<rootDir>/app/**/*.test.ts?(x)', '<rootDir>/tests/acceptance/**/*.test.ts?(x)'],
   };
 }
@@ -31,7 +34,8 @@ function createPhoneProject(platform) {
 module.exports = {
   passWithNoTests: false,
   testTimeout: 120_000,
-  maxWorkers: 2,
+  // Most suites wait for the emulators, so even two cores keep three workers busy.
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import { closeTestBackends } from '../backend';
 
 for (const [name, value] of Object.entries(globalThis.nodeWebApis)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
@@ -53,5 +52,3 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
-
-afterAll(closeTestBackends);
