@@ -134,7 +134,7 @@ describe('e-mail link', () => {
 });
 
 describe('username', () => {
-  test('acceptance check 10: username validation', async () => {
+  test('acceptance check 10: Username validation', async () => {
     const { username } = await createTestAccount();
     await openUsernameScreen();
 

@@ -15,7 +15,7 @@ beforeEach(async () => {
   ]);
 });
 
-test('acceptance check 5: league join still works', async () => {
+test('acceptance check 5: League join still works', async () => {
   const { league } = await writeLeague({ teams: [organiser] });
   await openLeaguesTab(player);
 

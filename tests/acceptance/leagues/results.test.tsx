@@ -34,7 +34,7 @@ async function fillSheet(score: string): Promise<void> {
   }
 }
 
-test('acceptance check 9: result confirmation', async () => {
+test('acceptance check 9: Result confirmation', async () => {
   const { key } = await writeFixtureLeague(riverside, harbour);
   await scoreMatch(riverside, key, [
     [25, 20],

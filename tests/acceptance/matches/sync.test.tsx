@@ -69,7 +69,7 @@ async function startUploadedMatch() {
   return { ...app, matchId };
 }
 
-test('acceptance check 7: two phones in sync', async () => {
+test('acceptance check 7: Two phones in sync', async () => {
   const { owner, matchId } = await openOwnerPhone();
   const { token } = await callFunction(owner.services.backend, getMatchInviteCallable, {
     matchId,
@@ -92,7 +92,7 @@ test('acceptance check 7: two phones in sync', async () => {
   expect(screen.queryByLabelText(/^Point for/)).not.toBeOnTheScreen();
 });
 
-test('acceptance check 8: offline rallies upload in order', async () => {
+test('acceptance check 8: Offline rallies upload in order', async () => {
   const { setOnline, matchId } = await startUploadedMatch();
   setOnline(false);
   scoreRallies('ABBAB');

@@ -59,7 +59,7 @@ async function createLeagueCode(): Promise<string> {
 }
 
 describe('free limit', () => {
-  test('acceptance check 5: free match limit', async () => {
+  test('acceptance check 5: Free match limit', async () => {
     const leagueCode = await createLeagueCode();
     await openAsUser({ matchesStarted: 2 });
 

@@ -45,7 +45,7 @@ async function shareMatch(
   return { owner, participant, matchId: docs[0].id };
 }
 
-test('acceptance check 7: two phones in sync', async ({ openPhone }) => {
+test('acceptance check 7: Two phones in sync', async ({ openPhone }) => {
   const { owner, participant } = await shareMatch(openPhone, 'Viewer');
 
   await scoreRallies(owner, 'A');
@@ -54,7 +54,7 @@ test('acceptance check 7: two phones in sync', async ({ openPhone }) => {
   await expect(participant.getByLabel(/^Point for/)).toHaveCount(0);
 });
 
-test('acceptance check 8: offline rallies upload in order', async ({
+test('acceptance check 8: Offline rallies upload in order', async ({
   openPhone,
   expectedConsoleMessages,
 }) => {

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 afterEach(closePhones);
 
-test('acceptance check 7: two phones in sync', async () => {
+test('acceptance check 7: Two phones in sync', async () => {
   const viewer = await openParticipantPhone(matchId, 'viewer');
 
   owner.scoreRallies(matchId, 'A');
@@ -29,7 +29,7 @@ test('acceptance check 7: two phones in sync', async () => {
   });
 });
 
-test('acceptance check 8: offline rallies upload in order', async () => {
+test('acceptance check 8: Offline rallies upload in order', async () => {
   owner.setOnline(false);
   owner.scoreRallies(matchId, 'ABBAB');
   expect(owner.getState().isOffline).toBe(true);
