@@ -1,27 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { MatchView } from '../../../models/matches';
 import { useAreMatchesLoaded } from '../../hooks/matches/useAreMatchesLoaded';
+import { useHasOwnMatches, useLatestEndedMatches } from '../../hooks/matches/useHomeMatches';
 import { EmptyState, ListGroup, SectionHeader, Skeleton } from '../common';
 import { MatchRow } from './MatchRow';
 
-interface LatestMatchesProps {
-  matches: readonly MatchView[];
-}
-
-export function LatestMatches({ matches }: LatestMatchesProps) {
+export function LatestMatches() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const areMatchesLoaded = useAreMatchesLoaded();
+  const hasMatches = useHasOwnMatches();
+  const matches = useLatestEndedMatches();
 
-  if (matches.length === 0) {
+  if (!hasMatches) {
     return areMatchesLoaded ? (
       <EmptyState title={t('empty.title')} message={t('empty.message')} />
     ) : (
       <Skeleton />
     );
   }
+  if (matches.length === 0) return null;
   return (
     <View>
       <SectionHeader

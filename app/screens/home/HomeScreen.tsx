@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MatchView } from '../../../models/matches';
 import { Button, Screen } from '../../components/common';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { LatestMatches } from '../../components/home/LatestMatches';
-import { ResumeCard } from '../../components/home/ResumeCard';
+import { ResumeCards } from '../../components/home/ResumeCards';
 import { NextFixtureCard } from '../../components/leagues/NextFixtureCard';
 import { SyncBanner } from '../../components/matches/SyncBanner';
 import { WatchConflictBanner } from '../../components/native/WatchConflictBanner';
@@ -14,13 +13,6 @@ import { JoinedMatches } from '../../components/sharing/JoinedMatches';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useOpenNewMatch } from '../../hooks/logbook/useOpenNewMatch';
 import { useMatchActions } from '../../hooks/matches/useMatchActions';
-import { useOwnMatches } from '../../hooks/matches/useOwnMatches';
-
-const LATEST_MATCH_COUNT = 5;
-
-function isResumable(match: MatchView): boolean {
-  return match.status === 'live' || match.status === 'paused';
-}
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -28,9 +20,6 @@ export function HomeScreen() {
   const { isSignedIn } = useAccount();
   const openNewMatch = useOpenNewMatch();
   const { refresh } = useMatchActions();
-  const matches = useOwnMatches();
-  const resumableMatches = matches.filter(isResumable);
-  const latestMatches = matches.filter((match) => !isResumable(match)).slice(0, LATEST_MATCH_COUNT);
 
   return (
     <Screen
@@ -40,9 +29,7 @@ export function HomeScreen() {
     >
       <SyncBanner />
       <WatchConflictBanner />
-      {resumableMatches.map((match) => (
-        <ResumeCard key={match.id} match={match} />
-      ))}
+      <ResumeCards />
       <View style={styles.actions}>
         <Button label={t('newMatch')} icon="add" onPress={openNewMatch} style={styles.mainAction} />
         <Button
@@ -55,9 +42,7 @@ export function HomeScreen() {
       <FreeMatchesNotice />
       <NextFixtureCard />
       <JoinedMatches />
-      {(latestMatches.length > 0 || resumableMatches.length === 0) && (
-        <LatestMatches matches={latestMatches} />
-      )}
+      <LatestMatches />
     </Screen>
   );
 }
