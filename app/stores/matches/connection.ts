@@ -38,6 +38,8 @@ export function openConnection({
   let streamTimer: ReturnType<typeof setTimeout> | undefined;
   let hasDownloaderFailed = false;
   let isClosed = false;
+  /** True from a reconnect's resend until it fails or the stream is current. */
+  let isResending = false;
 
   function setFault(name: keyof typeof faults, isPresent: boolean): void {
     if (isClosed || faults[name] === isPresent) return;
@@ -86,7 +88,9 @@ export function openConnection({
     if (hasDownloaderFailed) return;
     clearTimeout(streamTimer);
     streamTimer = undefined;
-    if (faults.isStreamDown && faults.isUploadStalled) uploader.resendAll();
+    // A duplicate of a request in flight would contend with it for the match's lock.
+    if (faults.isStreamDown && faults.isUploadStalled && !isResending) uploader.resendAll();
+    isResending = false;
     setFault('isStreamDown', false);
     publish({ isDownloaded: true });
   }
@@ -110,11 +114,13 @@ export function openConnection({
   }
 
   function handleStalledChange(isStalled: boolean): void {
+    isResending = false;
     if (faults.isUploadStalled && !isStalled && faults.isStreamDown) void reopenStream();
     setFault('isUploadStalled', isStalled);
   }
 
   async function reconnect(): Promise<void> {
+    isResending = true;
     uploader.resendAll();
     watcher.restartFailedListeners();
     await Promise.all([reopenStream(), probeServer()]);
