@@ -216,3 +216,22 @@ test('keeps a deleted match deleted when its first request arrives late', async 
 
   expect(await readMatch(deletedMatchId)).toBeNull();
 });
+
+test('does not repeat the upload in flight when the stream returns after an outage', async () => {
+  owner.proxy.setBlocked({ functions: true, firestore: true });
+  await waitUntil(() => expect(owner.getState().isOffline).toBe(true));
+  owner.setOnline(false);
+  owner.scoreRallies(matchId, 'AB');
+  await owner.getState().flushMatch(matchId);
+  await getMatchReference(matchId).update({ opponent: 'Riverside', updatedAt: Date.now() });
+  const previousRequestCount = owner.proxy.getRequests('syncMatch').length;
+  owner.proxy.interceptNext('syncMatch', async (forward) => {
+    await owner.waitForMatch(matchId, ({ opponent }) => opponent === 'Riverside');
+    return forward();
+  });
+
+  owner.setOnline(true);
+  await owner.waitForSync(matchId);
+
+  expect(owner.proxy.getRequests('syncMatch')).toHaveLength(previousRequestCount + 1);
+});
