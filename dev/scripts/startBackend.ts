@@ -78,7 +78,9 @@ export async function startBackend({ isLan, onMail }: BackendOptions = {}): Prom
   });
   await functionsBuild.rebuild();
   await startMailCatcher(onMail);
-  console.error(`Starting the Firebase emulators on ${isLan ? 'the local network' : LOOPBACK_HOST}`);
+  console.error(
+    `Starting the Firebase emulators on ${isLan ? 'the local network' : LOOPBACK_HOST}`,
+  );
   await startEmulators(isLan ? await writeLanConfig() : 'firebase.dev.json');
   return functionsBuild;
 }
